@@ -1,0 +1,3 @@
+export function searchCatalog(..._parameters: unknown[]): Promise<never> {
+  throw new Error("Not implemented");
+}

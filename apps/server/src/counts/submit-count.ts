@@ -1,0 +1,3 @@
+export function submitCount(..._parameters: unknown[]): Promise<never> {
+  throw new Error("Not implemented");
+}

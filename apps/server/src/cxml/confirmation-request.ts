@@ -1,0 +1,104 @@
+import type { XmlElement } from "@rgrove/parse-xml";
+import { z } from "zod";
+
+import type { Confirmation, LineDecision } from "../orders/confirmation.js";
+import { ORDER_PAYLOAD_ID_SUFFIX } from "./order-request.js";
+import { findElements, getElement, InvalidDocumentError, parseAttributes } from "./xml-reader.js";
+
+const headerAttributesSchema = z.object({
+  type: z.enum([
+    "accept",
+    "backordered",
+    "except",
+    "replace",
+    "reject",
+    "detail",
+    "allDetail",
+    "requestToPay",
+  ]),
+  noticeDate: z.iso.datetime({ offset: true }),
+  operation: z.enum(["new", "update"]).default("new"),
+  version: z.coerce.number().int().default(1),
+  confirmID: z.string().optional(),
+});
+
+const itemAttributesSchema = z.object({ lineNumber: z.coerce.number().int() });
+
+const statusAttributesSchema = z.object({
+  type: z.enum([
+    "accept",
+    "backordered",
+    "detail",
+    "allDetail",
+    "requestToPay",
+    "reject",
+    "unknown",
+  ]),
+});
+
+type HeaderType = z.infer<typeof headerAttributesSchema>["type"];
+
+const DEFAULT_DECISIONS: Record<HeaderType, LineDecision | null> = {
+  accept: "accepted",
+  backordered: "accepted",
+  except: "accepted",
+  replace: "accepted",
+  reject: "rejected",
+  detail: null,
+  allDetail: null,
+  requestToPay: null,
+};
+
+/** A line's quantity can be split across several statuses. */
+function parseLineDecision(item: XmlElement): LineDecision {
+  const types = findElements(item, "ConfirmationStatus").map(
+    (status) => parseAttributes(status, statusAttributesSchema).type,
+  );
+  if (types.length === 0)
+    throw new InvalidDocumentError("ConfirmationItem/ConfirmationStatus is required");
+  if (types.includes("unknown")) return "pending";
+  return types.every((type) => type === "reject") ? "rejected" : "accepted";
+}
+
+function parseComment(request: XmlElement): string | null {
+  const comments = [
+    ...findElements(request, "ConfirmationHeader/Comments"),
+    ...findElements(request, "ConfirmationItem/ConfirmationStatus/Comments"),
+  ].map((element) => element.text.trim());
+  return [...new Set(comments)].filter((comment) => comment !== "").join("\n") || null;
+}
+
+/** A storefront that does not keep payload IDs sends an empty one, with orderID. */
+function parseOrderId(request: XmlElement): string {
+  const orderReference = getElement(request, "OrderReference");
+  const { payloadID } = getElement(orderReference, "DocumentReference").attributes;
+  if (payloadID?.endsWith(ORDER_PAYLOAD_ID_SUFFIX)) {
+    return payloadID.slice(0, -ORDER_PAYLOAD_ID_SUFFIX.length);
+  }
+  return orderReference.attributes.orderID ?? "";
+}
+
+export function parseConfirmationRequest(root: XmlElement): {
+  orderId: string;
+  confirmation: Confirmation;
+} {
+  const request = getElement(root, "Request/ConfirmationRequest");
+  const header = parseAttributes(getElement(request, "ConfirmationHeader"), headerAttributesSchema);
+  const lineDecisions: Confirmation["lineDecisions"] = {};
+  for (const item of findElements(request, "ConfirmationItem")) {
+    const { lineNumber } = parseAttributes(item, itemAttributesSchema);
+    lineDecisions[lineNumber] = parseLineDecision(item);
+  }
+  return {
+    orderId: parseOrderId(request),
+    confirmation: {
+      issuedAt: header.noticeDate,
+      version: header.version,
+      isUpdate: header.operation === "update",
+      storefrontOrderRef: header.confirmID || null,
+      comment: parseComment(request),
+      defaultDecision: DEFAULT_DECISIONS[header.type],
+      lineDecisions,
+    },
+  };
+}
