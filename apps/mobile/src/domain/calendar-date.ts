@@ -1,5 +1,7 @@
-import { differenceInCalendarDays, differenceInMilliseconds, parseISO } from "date-fns";
 import { millisecondsInDay } from "date-fns/constants";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
+import { parseISO } from "date-fns/parseISO";
 
 /** A date without a time of day, as `YYYY-MM-DD`. String order equals date order. */
 export type CalendarDate = string;
@@ -10,7 +12,12 @@ const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 function getDateFormat(timeZone: string): Intl.DateTimeFormat {
   const format =
     formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat("en-US", { timeZone, year: "numeric", month: "2-digit", day: "2-digit" });
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+    });
   formatsByTimeZone.set(timeZone, format);
   return format;
 }

@@ -8,9 +8,13 @@ export function roundUpToPacks(quantity: number, packSize: number): number {
   return Math.min(Math.ceil(quantity / packSize), maxPackCount) * packSize;
 }
 
+export function isAtOrBelowPar({ par }: Pick<ClosetItem, "par">, quantity: number | null): boolean {
+  return quantity !== null && quantity <= par;
+}
+
 /** Returns the units to order: 0 when the item is uncounted, above par or discontinued. */
 export function calculateReorderQuantity(closetItem: ClosetItem, quantity: number | null): number {
-  const { par, max, catalogItem } = closetItem;
-  if (quantity === null || quantity > par || !catalogItem.active) return 0;
+  const { max, catalogItem } = closetItem;
+  if (quantity === null || !isAtOrBelowPar(closetItem, quantity) || !catalogItem.active) return 0;
   return roundUpToPacks(max - quantity, catalogItem.packSize);
 }

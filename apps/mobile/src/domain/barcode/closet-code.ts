@@ -10,6 +10,8 @@ export function findClosetByCode(closets: readonly Closet[], text: string): Clos
   if (exactMatch) return exactMatch;
 
   const code = normalizeClosetCode(text);
-  const [match, secondMatch] = closets.filter((closet) => normalizeClosetCode(closet.qrCode) === code);
+  const [match, secondMatch] = closets.filter(
+    (closet) => normalizeClosetCode(closet.qrCode) === code,
+  );
   return match && !secondMatch ? match : null;
 }

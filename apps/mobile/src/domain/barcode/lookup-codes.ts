@@ -35,11 +35,15 @@ function findItemByCode<Item extends ItemCodes>(items: readonly Item[], code: st
   const normalizedCode = normalizeBarcode(code);
   // The suffix test spares normalizing every barcode of a large catalog.
   const matchesCode = (barcode: string | null) =>
-    barcode !== null && normalizedCode.endsWith(barcode) && normalizeBarcode(barcode) === normalizedCode;
+    barcode !== null &&
+    normalizedCode.endsWith(barcode) &&
+    normalizeBarcode(barcode) === normalizedCode;
 
   return (
     items.find((item) => item.id === code) ??
-    items.find((item) => matchesCode(item.barcode) || matchesCode(item.packBarcode) || matchesCode(item.id))
+    items.find(
+      (item) => matchesCode(item.barcode) || matchesCode(item.packBarcode) || matchesCode(item.id),
+    )
   );
 }
 
