@@ -1,4 +1,12 @@
-import type { Account, CatalogItem, Closet, ClosetItem, Order, OrderedItem, User } from "@/api/generated/model";
+import type {
+  Account,
+  CatalogItem,
+  Closet,
+  ClosetItem,
+  Order,
+  OrderedItem,
+  User,
+} from "@/api/generated/model";
 import type { CountLine, CountSession } from "@/domain/count-session";
 
 type OrderLine = Order["lines"][number];
