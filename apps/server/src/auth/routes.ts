@@ -1,6 +1,7 @@
 import { defineRoute } from "../http/route.ts";
-import { limitFailedAttempts } from "./attempt-limits.ts";
-import { refreshAuthSession, setPassword, signIn, signOut } from "./auth-sessions.ts";
+import { limitFailedAttempts, resetFailedAttempts } from "./attempt-limits.ts";
+import { refreshAuthSession, setPassword, signIn } from "./auth-sessions.ts";
+import { revokeTokenFamily } from "./refresh-tokens.ts";
 import {
   authSessionSchema,
   refreshTokenRequestSchema,
@@ -51,7 +52,7 @@ export const authRoutes = [
     body: refreshTokenRequestSchema,
     responses: { 204: null },
     async handleRequest({ body }, { database }) {
-      await signOut(database, body.refreshToken);
+      await revokeTokenFamily(database, body.refreshToken);
       return { status: 204 };
     },
   }),
@@ -66,11 +67,11 @@ export const authRoutes = [
     responses: { 204: null },
     errors: ["invalid_invitation_code", "too_many_attempts"],
     async handleRequest({ body, clientAddress }, { database, getCurrentTime }) {
-      await limitFailedAttempts(
-        database,
-        { credential: "invitation_code", email: body.email, clientAddress },
-        () => setPassword(database, body, getCurrentTime()),
+      const client = { email: body.email, clientAddress };
+      await limitFailedAttempts(database, { ...client, credential: "invitation_code" }, () =>
+        setPassword(database, body, getCurrentTime()),
       );
+      await resetFailedAttempts(database, { ...client, credential: "password" });
       return { status: 204 };
     },
   }),

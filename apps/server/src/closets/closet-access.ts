@@ -1,16 +1,18 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 
 import type { Database } from "../db/database.ts";
 import { definePreparedQuery } from "../db/prepared-query.ts";
+import { accounts } from "../db/schema/accounts.ts";
 import { closets } from "../db/schema/closets.ts";
 import { ApiError } from "../http/api-error.ts";
 
-type ClosetRow = typeof closets.$inferSelect;
+type ClosetRow = typeof closets.$inferSelect & { timeZone: string };
 
 function buildClosetQuery(database: Database) {
   return database
-    .select()
+    .select({ ...getTableColumns(closets), timeZone: accounts.timeZone })
     .from(closets)
+    .innerJoin(accounts, eq(accounts.id, closets.accountId))
     .where(
       and(
         eq(closets.id, sql.placeholder("closetId")),
@@ -22,7 +24,7 @@ function buildClosetQuery(database: Database) {
 const selectCloset = definePreparedQuery("select_closet", buildClosetQuery);
 
 const selectClosetForUpdate = definePreparedQuery("select_closet_for_update", (database) =>
-  buildClosetQuery(database).for("no key update"),
+  buildClosetQuery(database).for("no key update", { of: closets }),
 );
 
 /** Another account's closet gets the same error as one that does not exist. */

@@ -16,7 +16,7 @@ const countLineSchema = z
 
 export const submitCountRequestSchema = z
   .object({
-    sessionId: z.uuid(),
+    sessionId: z.uuid().toLowerCase(),
     closetId: z.uuid(),
     qrValidated: z.boolean(),
     startedAt: timestampSchema,
@@ -77,6 +77,7 @@ export const itemHistoryListSchema = z
   .meta({ id: "ItemHistoryList" });
 
 export type SubmitCountRequest = z.output<typeof submitCountRequestSchema>;
+export type CountSession = Omit<SubmitCountRequest, "sentAt">;
 export type SubmitCountResult = z.output<typeof submitCountResultSchema>;
 export type SubmittedCount = z.output<typeof submittedCountSchema>;
 export type ItemHistory = z.output<typeof itemHistorySchema>;

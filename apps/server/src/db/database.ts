@@ -3,6 +3,7 @@ import type { PgDatabase } from "drizzle-orm/pg-core";
 import { Pool } from "pg";
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+const CASING = "snake_case";
 
 /** The connection pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -21,5 +22,16 @@ export function connectDatabase(
   // event ends the process unless it has a listener. The pool replaces the connection by itself.
   pool.on("connect", (client) => client.on("error", onConnectionError));
   pool.on("error", () => {});
-  return drizzle({ client: pool, casing: "snake_case" });
+
+  // Drizzle's own transaction() on a pool never releases a connection that is dropped during BEGIN,
+  // so repeated drops would exhaust the pool.
+  const runTransaction: Database["transaction"] = async (action, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: CASING }).transaction(action, config);
+    } finally {
+      client.release();
+    }
+  };
+  return Object.assign(drizzle({ client: pool, casing: CASING }), { transaction: runTransaction });
 }

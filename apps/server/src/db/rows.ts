@@ -6,3 +6,14 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
   }
   return row;
 }
+
+/** Collects the values of each key, in row order. */
+export function groupRows<Value>(rows: { key: string; value: Value }[]): Map<string, Value[]> {
+  const valuesByKey = new Map<string, Value[]>();
+  for (const { key, value } of rows) {
+    const values = valuesByKey.get(key) ?? [];
+    values.push(value);
+    valuesByKey.set(key, values);
+  }
+  return valuesByKey;
+}
