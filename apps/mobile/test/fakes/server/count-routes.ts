@@ -1,0 +1,68 @@
+import { addDays } from "date-fns/addDays";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+
+import type { Api } from "@/api/api";
+import type { Closet, SubmittedCount, User } from "@/api/generated/model";
+import { toCalendarDate } from "@/domain/calendar-date";
+
+import {
+  assertAdmin,
+  type FakeDatabase,
+  getCatalogItem,
+  getCloset,
+  getPage,
+} from "./fake-database";
+
+export function createCountRoutes(database: FakeDatabase, user: User) {
+  function calculateSchedule(closet: Closet, submittedAt: string) {
+    const submitDate = toCalendarDate(submittedAt, database.account.timeZone);
+    const nextDueDate = addDays(parseISO(submitDate), closet.countFrequencyDays);
+    return {
+      lastCountedAt: submittedAt,
+      nextDueDate: lightFormat(nextDueDate, "yyyy-MM-dd"),
+    };
+  }
+
+  function applyLatestCount(closet: Closet, count: SubmittedCount): void {
+    const countedLines = count.lines.filter((line) => line.quantity !== null);
+    Object.assign(closet, calculateSchedule(closet, count.submittedAt));
+    closet.lastCount = {
+      sessionId: count.sessionId,
+      countedByName: count.countedByName,
+      countedLineCount: countedLines.length,
+      lineCount: count.lines.length,
+    };
+    for (const item of database.closetItems.filter(({ closetId }) => closetId === closet.id)) {
+      const line = countedLines.find(({ catalogItemId }) => catalogItemId === item.catalogItemId);
+      if (line)
+        Object.assign(item, { lastQuantity: line.quantity, lastCountedAt: count.submittedAt });
+    }
+  }
+
+  return {
+    async submitCount(request) {
+      const { sessionId, submittedAt } = request;
+      const closet = getCloset(database, user, request.closetId);
+      const isDuplicate = database.counts.some((count) => count.sessionId === sessionId);
+      if (!isDuplicate) {
+        const lines = request.lines.map((line) => {
+          const { description, unitOfMeasure } = getCatalogItem(database, line.catalogItemId);
+          return { ...line, description, unitOfMeasure };
+        });
+        const count = { ...request, userId: user.id, countedByName: user.displayName, lines };
+        database.counts.unshift(count);
+        if (submittedAt >= (closet.lastCountedAt ?? "")) applyLatestCount(closet, count);
+      }
+      return { sessionId, ...calculateSchedule(closet, closet.lastCountedAt ?? submittedAt) };
+    },
+    async listCounts(closetId, cursor) {
+      const counts = database.counts.filter((count) => count.closetId === closetId);
+      return getPage(counts, database.pageSize, cursor);
+    },
+    async listItemHistory() {
+      assertAdmin(user);
+      return database.itemHistory;
+    },
+  } satisfies Partial<Api>;
+}
