@@ -6,6 +6,7 @@ import { authRoutes } from "./auth/routes.ts";
 import { catalogRoutes } from "./catalog/routes.ts";
 import { closetRoutes } from "./closets/routes.ts";
 import { countRoutes } from "./counts/routes.ts";
+import { confirmationRoute } from "./cxml/confirmation-route.ts";
 import type { AppDependencies } from "./dependencies.ts";
 import { handleError, rejectUnknownRoute } from "./http/error-handler.ts";
 import { healthRoute } from "./http/health-route.ts";
@@ -19,6 +20,7 @@ export const routes = [
   ...countRoutes,
   ...catalogRoutes,
   ...orderRoutes,
+  confirmationRoute,
   healthRoute,
 ];
 

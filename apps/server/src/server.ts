@@ -5,8 +5,11 @@ import type { Express } from "express";
 
 import { createApp } from "./app.ts";
 import { importAccessTokenKey } from "./auth/access-tokens.ts";
+import { createIntegrations } from "./cxml/integrations.ts";
 import { connectDatabase } from "./db/database.ts";
 import type { AppDependencies } from "./dependencies.ts";
+import { enqueueCountReport, startReportQueue } from "./erp/report-queue.ts";
+import { startReportWorker } from "./erp/report-worker.ts";
 import { createLogger } from "./logger.ts";
 import type { ServerSettings } from "./settings.ts";
 
@@ -23,6 +26,13 @@ export async function startServer(
   const database = connectDatabase(settings.DATABASE_URL, (error) => {
     logger.warn({ err: error }, "Database connection lost");
   });
+  const { storefront, erp } = createIntegrations(settings);
+  const reportQueue = await startReportQueue(database, (error) => {
+    logger.error({ err: error }, "Report queue failed");
+  });
+  if (erp) await startReportWorker(reportQueue, { database, erp, logger });
+  else logger.info("ERP_URL is not set: count reports stay queued until it is");
+
   const server = createServer(
     createRequestListener({
       database,
@@ -30,7 +40,10 @@ export async function startServer(
       accessTokenKey: await importAccessTokenKey(settings.JWT_SECRET),
       trustProxy: settings.TRUST_PROXY,
       getCurrentTime: () => new Date(),
-      enqueueCountReport: async () => {},
+      storefront,
+      storefrontSharedSecret: settings.STOREFRONT_SHARED_SECRET ?? null,
+      enqueueCountReport: (transaction, sessionId) =>
+        enqueueCountReport(reportQueue, transaction, sessionId),
     }),
   );
   await once(server.listen(settings.PORT, settings.HOST), "listening");
@@ -38,6 +51,7 @@ export async function startServer(
 
   void Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]).then(async () => {
     await drainConnections(server);
+    await reportQueue.stop();
     await database.$client.end();
     logger.info("Server stopped");
   });

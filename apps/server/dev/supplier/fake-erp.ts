@@ -1,8 +1,8 @@
 import type { XmlElement } from "@rgrove/parse-xml";
 import { Router } from "express";
 
-import { findElements, getElement } from "../../src/cxml/xml-reader.js";
-import { receiveDocument } from "./receive-document.js";
+import { findElements, getElement } from "../../src/cxml/xml-reader.ts";
+import { receiveDocument } from "./receive-document.ts";
 
 export interface ReceivedReport {
   erpCustomerCode: string;

@@ -4,10 +4,10 @@ import type { XmlElement } from "@rgrove/parse-xml";
 import Big from "big.js";
 import { type RequestHandler, Router } from "express";
 
-import type { CxmlEndpoint } from "../../src/cxml/client.js";
-import { receiveDocument } from "./receive-document.js";
-import { type OrderDecision, parseOrderRequest, type ReceivedOrder } from "./received-order.js";
-import { sendConfirmation } from "./send-confirmation.js";
+import type { CxmlEndpoint } from "../../src/cxml/client.ts";
+import { receiveDocument } from "./receive-document.ts";
+import { type OrderDecision, parseOrderRequest, type ReceivedOrder } from "./received-order.ts";
+import { sendConfirmation } from "./send-confirmation.ts";
 
 export const APPROVAL_THRESHOLD = "500.00";
 const AUTO_CONFIRMATION_DELAY_MS = 1_500;

@@ -3,10 +3,10 @@ import { fileURLToPath } from "node:url";
 
 import express, { type Express } from "express";
 
-import type { CxmlEndpoint } from "../../src/cxml/client.js";
-import { createFakeErp } from "./fake-erp.js";
-import { createFakeStorefront } from "./fake-storefront.js";
-import { renderPage } from "./page.js";
+import type { CxmlEndpoint } from "../../src/cxml/client.ts";
+import { createFakeErp } from "./fake-erp.ts";
+import { createFakeStorefront } from "./fake-storefront.ts";
+import { renderPage } from "./page.ts";
 
 const require = createRequire(import.meta.url);
 const ASSET_FILES = {

@@ -1,8 +1,8 @@
 import escapeHtml from "escape-html";
 
-import type { ReceivedReport } from "./fake-erp.js";
-import { APPROVAL_THRESHOLD } from "./fake-storefront.js";
-import type { ReceivedOrder } from "./received-order.js";
+import type { ReceivedReport } from "./fake-erp.ts";
+import { APPROVAL_THRESHOLD } from "./fake-storefront.ts";
+import type { ReceivedOrder } from "./received-order.ts";
 
 const STATUS_LABELS = { pending: "Needs approval", approved: "Approved", rejected: "Rejected" };
 

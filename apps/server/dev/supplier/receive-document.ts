@@ -1,9 +1,9 @@
 import type { XmlElement } from "@rgrove/parse-xml";
 import express, { type RequestHandler } from "express";
 
-import { serializeResponse } from "../../src/cxml/envelope.js";
-import { hasSharedSecret } from "../../src/cxml/shared-secret.js";
-import { parseDocument } from "../../src/cxml/xml-reader.js";
+import { serializeResponse } from "../../src/cxml/envelope.ts";
+import { hasSharedSecret } from "../../src/cxml/shared-secret.ts";
+import { parseDocument } from "../../src/cxml/xml-reader.ts";
 
 /** `handleDocument` gets each authenticated document and returns the cXML status code. */
 export function receiveDocument(

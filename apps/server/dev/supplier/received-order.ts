@@ -1,6 +1,6 @@
 import type { XmlElement } from "@rgrove/parse-xml";
 
-import { findElements, getElement } from "../../src/cxml/xml-reader.js";
+import { findElements, getElement } from "../../src/cxml/xml-reader.ts";
 
 export type OrderDecision = "approved" | "rejected";
 

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { type CxmlEndpoint, describeReply, postDocument } from "../../src/cxml/client.js";
-import { buildHeader, formatTimestamp, serializeDocument } from "../../src/cxml/envelope.js";
-import type { OrderDecision, ReceivedOrder } from "./received-order.js";
+import { type CxmlEndpoint, describeReply, postDocument } from "../../src/cxml/client.ts";
+import { buildHeader, formatTimestamp, serializeDocument } from "../../src/cxml/envelope.ts";
+import type { OrderDecision, ReceivedOrder } from "./received-order.ts";
 
 const HEADER_BY_DECISION = {
   approved: { "@type": "accept" },

@@ -1,8 +1,8 @@
 import axios from "axios";
 import { z } from "zod";
 
-import type { CxmlCredentials } from "./envelope.js";
-import { getElement, InvalidDocumentError, parseAttributes, parseDocument } from "./xml-reader.js";
+import type { CxmlCredentials } from "./envelope.ts";
+import { getElement, InvalidDocumentError, parseAttributes, parseDocument } from "./xml-reader.ts";
 
 export interface CxmlEndpoint extends CxmlCredentials {
   url: string;
@@ -18,11 +18,8 @@ export interface CxmlReply {
 
 /** Replaces an AxiosError, which carries the request body and with it the shared secret. */
 export class NetworkError extends Error {
-  readonly code: string;
-
-  constructor(code: string) {
+  constructor(readonly code: string) {
     super(`Network error: ${code}`);
-    this.code = code;
   }
 }
 

@@ -1,9 +1,9 @@
 import type { XmlElement } from "@rgrove/parse-xml";
 import { z } from "zod";
 
-import type { Confirmation, LineDecision } from "../orders/confirmation.js";
-import { ORDER_PAYLOAD_ID_SUFFIX } from "./order-request.js";
-import { findElements, getElement, InvalidDocumentError, parseAttributes } from "./xml-reader.js";
+import type { Confirmation, LineDecision } from "../orders/confirmation.ts";
+import { ORDER_PAYLOAD_ID_SUFFIX } from "./order-request.ts";
+import { findElements, getElement, InvalidDocumentError, parseAttributes } from "./xml-reader.ts";
 
 const headerAttributesSchema = z.object({
   type: z.enum([

@@ -1,12 +1,12 @@
-import type { Erp } from "../erp/erp.js";
+import type { Erp } from "../erp/erp.ts";
 import {
   type CxmlEndpoint,
   type CxmlReply,
   describeReply,
   isSuccessCode,
   postDocument,
-} from "./client.js";
-import { serializeProductActivityMessage } from "./product-activity-message.js";
+} from "./client.ts";
+import { serializeProductActivityMessage } from "./product-activity-message.ts";
 
 function isAcknowledgement({ httpStatus, hasBody, status }: CxmlReply): boolean {
   // A cXML Message is one-way, so a receiver may acknowledge it with an empty body.

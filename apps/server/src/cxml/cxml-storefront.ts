@@ -1,4 +1,4 @@
-import type { Storefront, StorefrontReply } from "../orders/storefront.js";
+import type { Storefront, StorefrontReply } from "../orders/storefront.ts";
 import {
   type CxmlEndpoint,
   type CxmlReply,
@@ -6,8 +6,8 @@ import {
   isSuccessCode,
   NetworkError,
   postDocument,
-} from "./client.js";
-import { serializeOrderRequest } from "./order-request.js";
+} from "./client.ts";
+import { serializeOrderRequest } from "./order-request.ts";
 
 // These occur before the first byte of the request. After any other, the order may have arrived.
 const CONNECT_ERROR_CODES = new Set(["ECONNREFUSED", "ENOTFOUND", "EAI_AGAIN"]);

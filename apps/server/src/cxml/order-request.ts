@@ -1,12 +1,12 @@
-import { formatAmount, sumPricedLines } from "../orders/money.js";
-import type { StorefrontOrder, StorefrontOrderLine } from "../orders/storefront.js";
+import { formatAmount, sumPricedLines } from "../orders/money.ts";
+import type { StorefrontOrder, StorefrontOrderLine } from "../orders/storefront.ts";
 import {
   buildHeader,
   buildText,
   type CxmlCredentials,
   formatTimestamp,
   serializeDocument,
-} from "./envelope.js";
+} from "./envelope.ts";
 
 export const ORDER_PAYLOAD_ID_SUFFIX = "@orders.parline";
 

@@ -1,11 +1,11 @@
-import type { CountReport, CountReportLine } from "../erp/erp.js";
+import type { CountReport, CountReportLine } from "../erp/erp.ts";
 import {
   buildHeader,
   buildText,
   type CxmlCredentials,
   formatTimestamp,
   serializeDocument,
-} from "./envelope.js";
+} from "./envelope.ts";
 
 function buildProductActivityDetails(line: CountReportLine, closet: CountReport["closet"]) {
   return {

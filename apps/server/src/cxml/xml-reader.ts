@@ -2,8 +2,14 @@ import { parseXml, XmlElement, XmlError } from "@rgrove/parse-xml";
 import { decodeBuffer } from "encoding-sniffer";
 import type { z } from "zod";
 
+import { ApiError } from "../http/api-error.ts";
+
 /** Its message is safe to log and to return: it never quotes a credential. */
-export class InvalidDocumentError extends Error {}
+export class InvalidDocumentError extends ApiError {
+  constructor(message: string) {
+    super("invalid_input", message);
+  }
+}
 
 const CHARSET_PARAMETER = /;\s*charset="?([\w-]+)/i;
 

@@ -22,6 +22,7 @@ interface RouteInput<Params, Query, Body, Caller> {
   body: Body;
   user: Caller;
   clientAddress: string;
+  contentType: string | undefined;
 }
 
 interface RouteContract {

@@ -10,8 +10,8 @@ import type { Route } from "./route.ts";
 const MAX_REPORTED_ISSUE_COUNT = 3;
 
 const parseJsonBody = express.json({ limit: MAX_REQUEST_BODY_BYTES });
-// cXML senders disagree on the Content-Type, so any is accepted.
-const parseTextBody = express.text({ limit: MAX_REQUEST_BODY_BYTES, type: () => true });
+// cXML senders disagree on the Content-Type, and a document declares its own encoding.
+const readRawBody = express.raw({ limit: MAX_REQUEST_BODY_BYTES, type: () => true });
 
 export function createRouter(routes: Route[], dependencies: AppDependencies): Router {
   const router = Router();
@@ -19,7 +19,7 @@ export function createRouter(routes: Route[], dependencies: AppDependencies): Ro
     router[route.method](
       route.path.replaceAll(/\{(\w+)\}/g, ":$1"),
       requireAccess(route.access, dependencies),
-      route.mediaType === "text/xml" ? parseTextBody : parseJsonBody,
+      route.mediaType === "text/xml" ? readRawBody : parseJsonBody,
       createHandler(route, dependencies),
     );
   }
@@ -34,6 +34,7 @@ function createHandler(route: Route, dependencies: AppDependencies): RequestHand
       body: parseInput("body", route.body, request.body),
       user: response.locals.user,
       clientAddress: request.ip ?? "unknown",
+      contentType: request.headers["content-type"],
     };
     const { status, body } = await route.handleRequest(input, dependencies);
     response

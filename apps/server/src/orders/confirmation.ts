@@ -52,9 +52,10 @@ function resolveStatus(decisions: (LineDecision | null)[]): ConfirmedState["stat
 /** Replays an order's confirmations in the order of issue, so a late one restores nothing. */
 export function resolveConfirmations(
   confirmations: Confirmation[],
-  lineNumbers: number[],
+  lineCount: number,
 ): ConfirmedState {
   const history = confirmations.toSorted(compareByIssueOrder);
+  const lineNumbers = Array.from({ length: lineCount }, (_, index) => index + 1);
   const lines = lineNumbers.map((lineNumber) => resolveLine(history, lineNumber));
   const decisions = lines.map((line) => line?.decision ?? null);
   const effectiveConfirmations = history.filter((confirmation) =>

@@ -1,8 +1,9 @@
-import { z } from "zod";
-
-import { ApiError } from "../http/api-error.ts";
+import { getCloset } from "../closets/closet-access.ts";
 import { defineRoute } from "../http/route.ts";
 import { idParamsSchema } from "../http/schemas.ts";
+import { listOrderedItems } from "./open-orders.ts";
+import { getOrder, listOrders } from "./order-history.ts";
+import { placeOrder } from "./place-order.ts";
 import {
   orderedItemListSchema,
   orderPageQuerySchema,
@@ -10,10 +11,6 @@ import {
   orderSchema,
   placeOrderRequestSchema,
 } from "./schemas.ts";
-
-function handleRequest(): never {
-  throw new ApiError("unavailable", "Not implemented");
-}
 
 export const orderRoutes = [
   defineRoute({
@@ -25,7 +22,10 @@ export const orderRoutes = [
     body: placeOrderRequestSchema,
     responses: { 200: orderSchema, 201: orderSchema },
     errors: ["not_found", "order_already_placed", "conflict", "storefront_unavailable"],
-    handleRequest,
+    async handleRequest({ body, user }, dependencies) {
+      const { order, isDuplicate } = await placeOrder(dependencies, user, body);
+      return { status: isDuplicate ? 200 : 201, body: order };
+    },
   }),
 
   defineRoute({
@@ -37,7 +37,9 @@ export const orderRoutes = [
     query: orderPageQuerySchema,
     responses: { 200: orderPageSchema },
     errors: ["not_found"],
-    handleRequest,
+    async handleRequest({ query, user }, { database }) {
+      return { status: 200, body: await listOrders(database, user.accountId, query) };
+    },
   }),
 
   defineRoute({
@@ -49,7 +51,9 @@ export const orderRoutes = [
     params: idParamsSchema,
     responses: { 200: orderSchema },
     errors: ["not_found"],
-    handleRequest,
+    async handleRequest({ params, user }, { database }) {
+      return { status: 200, body: await getOrder(database, user.accountId, params.id) };
+    },
   }),
 
   defineRoute({
@@ -61,18 +65,12 @@ export const orderRoutes = [
     params: idParamsSchema,
     responses: { 200: orderedItemListSchema },
     errors: ["not_found"],
-    handleRequest,
-  }),
-
-  defineRoute({
-    operationId: "receiveConfirmation",
-    summary: "Apply the storefront's cXML ConfirmationRequest, authenticated by its shared secret",
-    method: "post",
-    path: "/cxml",
-    access: "public",
-    mediaType: "text/xml",
-    body: z.string(),
-    responses: { 200: z.string() },
-    handleRequest,
+    async handleRequest({ params, user }, { database, getCurrentTime }) {
+      const closet = await getCloset(database, user.accountId, params.id);
+      return {
+        status: 200,
+        body: { items: await listOrderedItems(database, closet, getCurrentTime()) },
+      };
+    },
   }),
 ];

@@ -78,3 +78,8 @@ const orderedItemSchema = z
 export const orderedItemListSchema = z
   .object({ items: z.array(orderedItemSchema) })
   .meta({ id: "OrderedItemList" });
+
+export type Order = z.output<typeof orderSchema>;
+export type OrderPageQuery = z.output<typeof orderPageQuerySchema>;
+export type OrderedItem = z.output<typeof orderedItemSchema>;
+export type PlaceOrderRequest = z.output<typeof placeOrderRequestSchema>;

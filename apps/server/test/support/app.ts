@@ -21,6 +21,8 @@ export function createAnonymousClient(
     accessTokenKey,
     trustProxy: 0,
     getCurrentTime: () => new Date(),
+    storefront: null,
+    storefrontSharedSecret: null,
     enqueueCountReport: async () => {},
     ...overrides,
   });

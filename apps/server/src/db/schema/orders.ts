@@ -4,6 +4,7 @@ import {
   check,
   index,
   integer,
+  jsonb,
   numeric,
   pgEnum,
   pgTable,
@@ -12,6 +13,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
+import type { Confirmation } from "../../orders/confirmation.ts";
 import { defineTimestamp } from "../columns.ts";
 import { accounts } from "./accounts.ts";
 import { users } from "./auth.ts";
@@ -48,6 +50,8 @@ export const orders = pgTable(
     purchaseOrderNumber: text(),
     currency: text().notNull(),
     acknowledgedAt: defineTimestamp(),
+    /** In order of arrival. The status is derived again from all of them when one is added. */
+    confirmations: jsonb().$type<Confirmation[]>().notNull().default([]),
     createdAt: defineTimestamp().notNull().defaultNow(),
   },
   (table) => [

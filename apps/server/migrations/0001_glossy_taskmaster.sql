@@ -1,0 +1,1 @@
+ALTER TABLE "orders" ADD COLUMN "confirmations" jsonb DEFAULT '[]'::jsonb NOT NULL;
