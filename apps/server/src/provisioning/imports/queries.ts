@@ -1,0 +1,36 @@
+import { getTableColumns, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import type { PgTable } from "drizzle-orm/pg-core";
+
+import type { Database } from "../../db/database.ts";
+import type { ImportRecord } from "./importer.ts";
+
+/** Unlike `inArray`, binds one parameter. PostgreSQL allows only 65,535 in a statement. */
+export function matchesAny(expression: SQLWrapper, values: string[]): SQL {
+  return sql`${expression} = any(${sql.param([...new Set(values)])})`;
+}
+
+/**
+ * Inserts or updates by id the columns that the records have. It binds one array per column, which
+ * is several times faster than Drizzle's insert with one parameter per value.
+ */
+export async function upsertRecords(
+  transaction: Database,
+  table: PgTable,
+  records: ImportRecord[],
+): Promise<void> {
+  const keys = Object.keys(records[0] ?? {});
+  const columns = Object.entries(getTableColumns(table)).filter(([key]) => keys.includes(key));
+  const names = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
+  const assignments = names.map((name) => sql`${name} = excluded.${name}`);
+  const arrays = columns.map(([key, column]) => {
+    const values = records.map((record) => record[key]);
+    return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
+  });
+
+  await transaction.execute(sql`
+    insert into ${table} (${sql.join(names, sql`, `)})
+    select * from unnest(${sql.join(arrays, sql`, `)})
+    on conflict (id) do update set ${sql.join(assignments, sql`, `)}
+  `);
+}

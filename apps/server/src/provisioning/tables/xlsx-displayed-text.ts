@@ -1,0 +1,61 @@
+import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from "fflate";
+
+const MAX_UNPACKED_MEGABYTES = 500;
+const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
+const ERROR_TYPE_PATTERN = /(<c [^>]*)t="e"/g;
+
+/** Captures the cell reference, the style index and the digits of a cell with a whole number. */
+const STYLED_INTEGER_PATTERN =
+  /<c r="(\w+)" s="(\d+)"(?: t="n")?>(?:<f[^>]*>[^<]*(?:<\/f>)?)?<v>(\d+)<\/v>/g;
+
+/**
+ * Returns a copy of the workbook in which two kinds of cell hold the text that Excel displays.
+ * read-excel-file would return #N/A as a blank, which erases a stored value, and 123 in the number
+ * format 000000 as 123, which is a different item number than 000123.
+ */
+export function storeDisplayedText(workbook: Buffer): Buffer {
+  const files = unpackWorkbook(workbook);
+  const paddedLengths = getPaddedLengths(strFromU8(files["xl/styles.xml"] ?? new Uint8Array()));
+  for (const [path, content] of Object.entries(files)) {
+    if (!WORKSHEET_PATH_PATTERN.test(path)) continue;
+    const xml = strFromU8(content);
+    const rewrittenXml = rewriteCells(xml, paddedLengths);
+    if (rewrittenXml !== xml) files[path] = strToU8(rewrittenXml);
+  }
+  return Buffer.from(zipSync(files, { level: 0 }).buffer);
+}
+
+function unpackWorkbook(workbook: Buffer): Unzipped {
+  let unpackedBytes = 0;
+  return unzipSync(workbook, {
+    filter: ({ originalSize }) => {
+      unpackedBytes += originalSize;
+      if (unpackedBytes > MAX_UNPACKED_MEGABYTES * 1024 * 1024) {
+        throw new RangeError(`it unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB`);
+      }
+      return true;
+    },
+  });
+}
+
+/** For each cell style, the length to which its number format pads with zeros, or 0. */
+function getPaddedLengths(stylesXml: string): number[] {
+  const formats = stylesXml.matchAll(/<numFmt numFmtId="(\d+)" formatCode="(00+)"/g);
+  const lengthsByFormatId = new Map([...formats].map(([, id, zeros]) => [id, zeros?.length]));
+  const cellStylesXml = /<cellXfs.*<\/cellXfs>/s.exec(stylesXml)?.[0] ?? "";
+  const cellStyles = cellStylesXml.matchAll(/<xf\b(?:[^>]* numFmtId="(\d+)")?/g);
+  return [...cellStyles].map(([, formatId]) => lengthsByFormatId.get(formatId) ?? 0);
+}
+
+function rewriteCells(worksheetXml: string, paddedLengths: number[]): string {
+  const xml = worksheetXml.replaceAll(ERROR_TYPE_PATTERN, '$1t="str"');
+  if (paddedLengths.every((length) => length === 0)) return xml;
+
+  return xml.replaceAll(
+    STYLED_INTEGER_PATTERN,
+    (cellXml, reference: string, styleIndex: string, digits: string) => {
+      const text = digits.padStart(paddedLengths[Number(styleIndex)] ?? 0, "0");
+      return text === digits ? cellXml : `<c r="${reference}" t="str"><v>${text}</v>`;
+    },
+  );
+}
