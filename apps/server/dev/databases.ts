@@ -16,15 +16,21 @@ export async function createDatabase(name: string, templateName = "template1"): 
   );
 }
 
+export async function createDevDatabaseIfMissing(): Promise<void> {
+  const name = decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1));
+  const { rowCount } = await executeOnServer("select from pg_database where datname = $1", [name]);
+  if (rowCount === 0) await createDatabase(name);
+}
+
 export async function dropDatabase(name: string): Promise<void> {
   await executeOnServer(`drop database if exists ${escapeIdentifier(name)} with (force)`);
 }
 
-async function executeOnServer(statement: string): Promise<QueryResult> {
+async function executeOnServer(statement: string, values: string[] = []): Promise<QueryResult> {
   const client = new Client(getDatabaseUrl("postgres"));
   await client.connect();
   try {
-    return await client.query(statement);
+    return await client.query(statement, values);
   } finally {
     await client.end();
   }

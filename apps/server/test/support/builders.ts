@@ -58,6 +58,14 @@ export async function insertCatalogItem(
   return getOnlyRow(await database.insert(catalogItems).values(row).returning());
 }
 
+/** Inserts the items N0000, N0001 and so on, and returns their ids. */
+export async function insertNumberedCatalogItems(database: Database, length: number) {
+  const ids = Array.from({ length }, (_, index) => `N${String(index).padStart(4, "0")}`);
+  const rows = ids.map((id) => ({ id, description: "Syringe", unitOfMeasure: "EA", packSize: 1 }));
+  await database.insert(catalogItems).values(rows);
+  return ids;
+}
+
 export async function insertCloset(
   database: Database,
   values: Values<typeof closets, "accountId">,
