@@ -3,13 +3,13 @@ import { z } from "zod";
 
 import type { ApiContext } from "@/api/api";
 import { ApiError, NetworkError } from "@/api/errors";
-import type { AuthSession } from "@/api/generated/model";
+import { type AuthSession, ErrorCode } from "@/api/generated/model";
 import { createTokenRefresher } from "@/api/token-refresher";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const BEARER_PREFIX = "Bearer ";
 
-const errorBodySchema = z.object({ code: z.string(), message: z.string() });
+const errorBodySchema = z.object({ code: z.enum(ErrorCode), message: z.string() });
 
 /** A captive portal or a proxy can respond with any status, but not with the API's JSON. */
 function isApiResponse({ status, data }: AxiosResponse<unknown>): boolean {

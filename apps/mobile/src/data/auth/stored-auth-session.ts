@@ -1,8 +1,8 @@
-import { differenceInDays } from "date-fns/differenceInDays";
 import { z } from "zod";
 
 import type { AuthSession } from "@/api/generated/model";
 import { parseStoredValue, serializeStoredValue } from "@/data/storage/stored-value";
+import { getElapsedDays } from "@/domain/calendar-date";
 import type { SecureStore } from "@/services/secure-store";
 
 const SECURE_STORE_KEY = "auth-session";
@@ -51,7 +51,7 @@ export function buildStoredAuthSession({
 export function isAuthSessionValid(
   authSession: StoredAuthSession,
 ): authSession is ValidAuthSession {
-  const ageInDays = differenceInDays(Date.now(), authSession.refreshedAt);
+  const ageInDays = getElapsedDays(authSession.refreshedAt, new Date());
   return authSession.tokens !== null && ageInDays < OFFLINE_VALIDITY_DAYS;
 }
 

@@ -1,6 +1,5 @@
-import { differenceInDays } from "date-fns/differenceInDays";
-
 import type { CountStore } from "@/data/counts/count-store";
+import { getElapsedDays } from "@/domain/calendar-date";
 
 const RETENTION_DAYS = 7;
 const MAX_SENT_COUNTS = 20;
@@ -14,7 +13,7 @@ export async function pruneSentCounts(counts: CountStore): Promise<void> {
   const expiredSessions = sentSessions.filter(
     ({ startedAt, submittedAt }, index) =>
       index < surplusCount ||
-      differenceInDays(Date.now(), submittedAt ?? startedAt) >= RETENTION_DAYS,
+      getElapsedDays(submittedAt ?? startedAt, new Date()) >= RETENTION_DAYS,
   );
   // A count that cannot be removed now is removed at the next start.
   await Promise.allSettled(expiredSessions.map(({ id }) => counts.removeSession(id, "submitted")));

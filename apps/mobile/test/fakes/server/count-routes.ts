@@ -3,7 +3,13 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
 import type { Api } from "@/api/api";
-import type { Closet, SubmittedCount, User } from "@/api/generated/model";
+import type {
+  Closet,
+  SubmitCountRequest,
+  SubmitCountResult,
+  SubmittedCount,
+  User,
+} from "@/api/generated/model";
 import { toCalendarDate } from "@/domain/calendar-date";
 
 import {
@@ -40,21 +46,28 @@ export function createCountRoutes(database: FakeDatabase, user: User) {
     }
   }
 
+  function insertCount(request: Omit<SubmitCountRequest, "sentAt">): SubmitCountResult {
+    const { sessionId, submittedAt } = request;
+    const closet = getCloset(database, user, request.closetId);
+    const lines = request.lines.map((line) => {
+      const { description, unitOfMeasure } = getCatalogItem(database, line.catalogItemId);
+      return { ...line, description, unitOfMeasure };
+    });
+    const count = { ...request, userId: user.id, countedByName: user.displayName, lines };
+    database.counts.unshift(count);
+    if (submittedAt >= (closet.lastCountedAt ?? "")) applyLatestCount(closet, count);
+
+    const result = { sessionId, ...calculateSchedule(closet, closet.lastCountedAt ?? submittedAt) };
+    database.countResults.push(result);
+    return result;
+  }
+
   return {
     async submitCount(request) {
-      const { sessionId, submittedAt } = request;
-      const closet = getCloset(database, user, request.closetId);
-      const isDuplicate = database.counts.some((count) => count.sessionId === sessionId);
-      if (!isDuplicate) {
-        const lines = request.lines.map((line) => {
-          const { description, unitOfMeasure } = getCatalogItem(database, line.catalogItemId);
-          return { ...line, description, unitOfMeasure };
-        });
-        const count = { ...request, userId: user.id, countedByName: user.displayName, lines };
-        database.counts.unshift(count);
-        if (submittedAt >= (closet.lastCountedAt ?? "")) applyLatestCount(closet, count);
-      }
-      return { sessionId, ...calculateSchedule(closet, closet.lastCountedAt ?? submittedAt) };
+      const originalResult = database.countResults.find(
+        ({ sessionId }) => sessionId === request.sessionId,
+      );
+      return originalResult ?? insertCount(request);
     },
     async listCounts(closetId, cursor) {
       const counts = database.counts.filter((count) => count.closetId === closetId);

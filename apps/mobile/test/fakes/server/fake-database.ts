@@ -7,6 +7,7 @@ import type {
   ClosetItem,
   ItemHistory,
   Order,
+  SubmitCountResult,
   SubmittedCount,
   User,
 } from "@/api/generated/model";
@@ -33,6 +34,8 @@ export interface FakeDatabase {
   catalogItems: CatalogItem[];
   /** Newest first. */
   counts: SubmittedCount[];
+  /** Returned again when a count is submitted twice. */
+  countResults: SubmitCountResult[];
   /** Newest first. */
   orders: Order[];
   /** Returned for every closet. */
@@ -51,6 +54,7 @@ export function createFakeDatabase(overrides: Partial<FakeDatabase>): FakeDataba
     closetItems: [],
     catalogItems: [],
     counts: [],
+    countResults: [],
     orders: [],
     itemHistory: [],
     requiresApproval: false,

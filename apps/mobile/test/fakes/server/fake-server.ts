@@ -12,9 +12,9 @@ import { createFakeTransport, type Operation } from "./fake-transport";
 import { createOrderRoutes } from "./order-routes";
 
 type UserOperation = Exclude<keyof Api, "signIn" | "signOut" | "setPassword">;
-type ResultOf<Name extends UserOperation> = Awaited<ReturnType<Api[Name]>>;
+type Results = { [Name in UserOperation]: Awaited<ReturnType<Api[Name]>> };
 type UserRoutes = {
-  [Name in UserOperation]: (...args: Parameters<Api[Name]>) => Promise<ResultOf<Name>>;
+  [Name in UserOperation]: (...args: Parameters<Api[Name]>) => Promise<Results[Name]>;
 };
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
@@ -57,9 +57,9 @@ export function createFakeServer(initialData: Partial<FakeDatabase> = {}) {
       );
 
     function createUserMethod<Name extends UserOperation>(operation: Name) {
-      return async (...args: Parameters<Api[Name]>) => {
+      return async (...args: Parameters<Api[Name]>): Promise<Results[Name]> => {
         const sendWithToken = (token: string) =>
-          sendRequest<ResultOf<Name>>(operation, () => getUserRoutes(token)[operation](...args));
+          sendRequest<Results[Name]>(operation, () => getUserRoutes(token)[operation](...args));
         const accessToken = getAccessToken();
         try {
           return await sendWithToken(accessToken);

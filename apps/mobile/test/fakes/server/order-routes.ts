@@ -1,8 +1,7 @@
-import { differenceInDays } from "date-fns/differenceInDays";
-
 import type { Api } from "@/api/api";
 import { ApiError } from "@/api/errors";
 import type { Order, PlaceOrderRequest, User } from "@/api/generated/model";
+import { getElapsedDays } from "@/domain/calendar-date";
 
 import { buildOrder } from "../../support/builders";
 import {
@@ -35,7 +34,7 @@ export function createOrderRoutes(database: FakeDatabase, user: User) {
     return (
       order.status === "pending_approval" ||
       order.createdAt >= (getCloset(database, user, order.closetId).lastCountedAt ?? "") ||
-      differenceInDays(Date.now(), order.createdAt) < OPEN_ORDER_DAYS
+      getElapsedDays(order.createdAt, new Date()) < OPEN_ORDER_DAYS
     );
   }
 
