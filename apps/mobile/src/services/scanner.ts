@@ -23,6 +23,8 @@ export interface ViewfinderProps {
   isActive: boolean;
   isTorchOn: boolean;
   aimingFrame: AimingFrame;
+  /** Read on mount: a code that is reported only after it has left `aimingFrame` once. */
+  previousScanText?: string;
   /** Called once each time a code enters `aimingFrame`. */
   onScan: (scan: Scan) => void;
   onError: () => void;

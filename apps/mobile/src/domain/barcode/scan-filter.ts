@@ -1,24 +1,30 @@
 import type { Scan } from "./barcode-format";
 
+type ScanFilter = (scans: readonly Scan[], timestampMs: number) => Scan[];
+
 // Longer than the gaps that blur or refocusing leave while a code stays in view.
 const OUT_OF_VIEW_MS = 1_000;
 
 /**
- * Returns a filter that takes the codes of each camera frame and keeps those that have just come
- * into view. A code passes again only after it has been absent for `OUT_OF_VIEW_MS`.
+ * Returns a filter to call with every camera frame, also one without codes. It keeps the codes that
+ * have just come into view. A code passes again only after frames have lacked it for
+ * `OUT_OF_VIEW_MS`, so pausing the camera repeats nothing. `previousScanText` starts as in view.
  */
-export function createScanFilter(): (scans: readonly Scan[], timestampMs: number) => Scan[] {
-  const lastSeenMsByText = new Map<string, number>();
+export function createScanFilter(previousScanText?: string): ScanFilter {
+  // The value is null while the code is in view.
+  const missingSinceMsByText = new Map<string, number | null>();
+  if (previousScanText !== undefined) missingSinceMsByText.set(previousScanText, null);
 
   return (scans, timestampMs) => {
-    for (const [text, lastSeenMs] of lastSeenMsByText) {
-      if (timestampMs - lastSeenMs >= OUT_OF_VIEW_MS) lastSeenMsByText.delete(text);
+    for (const [text, missingSinceMs] of missingSinceMsByText) {
+      if (missingSinceMs === null) missingSinceMsByText.set(text, timestampMs);
+      else if (timestampMs - missingSinceMs >= OUT_OF_VIEW_MS) missingSinceMsByText.delete(text);
     }
 
     const newScans: Scan[] = [];
     for (const scan of scans) {
-      if (!lastSeenMsByText.has(scan.text)) newScans.push(scan);
-      lastSeenMsByText.set(scan.text, timestampMs);
+      if (!missingSinceMsByText.has(scan.text)) newScans.push(scan);
+      missingSinceMsByText.set(scan.text, null);
     }
     return newScans;
   };

@@ -35,7 +35,7 @@ function decodeFrame(scanner: BarcodeScanner, frame: Frame): DecodedImage {
   return { size: { width: frame.width, height: frame.height }, codes };
 }
 
-/** Decodes on the camera's thread, and calls `onDecode` on the JS thread for frames with a code. */
+/** Decodes on the camera's thread, and calls `onDecode` on the JS thread for every frame. */
 export function useBarcodeOutput(onDecode: (image: DecodedImage) => void): CameraFrameOutput {
   const scanner = useBarcodeScanner({ barcodeFormats: BARCODE_FORMATS });
 
@@ -48,8 +48,7 @@ export function useBarcodeOutput(onDecode: (image: DecodedImage) => void): Camer
     onFrame(frame) {
       "worklet";
       try {
-        const image = decodeFrame(scanner, frame);
-        if (image.codes.length > 0) scheduleOnRN(onDecode, image);
+        scheduleOnRN(onDecode, decodeFrame(scanner, frame));
       } finally {
         frame.dispose();
       }

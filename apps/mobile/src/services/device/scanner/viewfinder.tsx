@@ -8,11 +8,18 @@ import type { ViewfinderProps } from "@/services/scanner";
 import { getAimedScans, type Size } from "./aimed-scans";
 import { useBarcodeOutput } from "./use-barcode-output";
 
-export function Viewfinder({ isActive, isTorchOn, aimingFrame, onScan, onError }: ViewfinderProps) {
+export function Viewfinder({
+  isActive,
+  isTorchOn,
+  aimingFrame,
+  previousScanText,
+  onScan,
+  onError,
+}: ViewfinderProps) {
   const device = useCameraDevice("back");
   const [viewSize, setViewSize] = useState<Size | null>(null);
   const [isRunning, setIsRunning] = useState(false);
-  const [filterNewScans] = useState(createScanFilter);
+  const [filterNewScans] = useState(() => createScanFilter(previousScanText));
 
   const barcodeOutput = useBarcodeOutput((image) => {
     if (!isActive || !viewSize) return;
