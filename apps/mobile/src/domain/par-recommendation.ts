@@ -23,7 +23,8 @@ export interface ParRecommendation extends ParLevels {
 }
 
 const RECENT_COUNT_LIMIT = 12;
-const SAFETY_STOCK_DEVIATIONS = 2;
+// 1.65 standard deviations cover the usage of 19 cycles in 20.
+const SAFETY_STOCK_DEVIATIONS = 1.65;
 const MIN_SAFETY_STOCK_CYCLES = 0.25;
 const REORDER_CYCLES = 2 / 3;
 // Levels between these fractions of their target are right, so that noise proposes no change.
@@ -68,7 +69,8 @@ export function recommendParLevels({
   if (!shouldRaise && !shouldLower) return null;
 
   return {
-    ...target,
+    par: shouldRaise ? target.par : Math.min(par, target.par),
+    max: isOverstocked ? target.max : Math.max(max, target.max),
     direction: shouldRaise ? "raise" : "lower",
     usagePerCycle: Math.round(usage.perCycle),
     stockOutCount: usage.stockOutCount,

@@ -1,4 +1,7 @@
-export const MAX_QUANTITY = 99_999;
+import { submitCountBodyLinesItemQuantityMax } from "@/api/generated/schemas";
+
+/** The API's upper bound, which counted quantities, ordered quantities, par and max share. */
+export const MAX_QUANTITY = submitCountBodyLinesItemQuantityMax;
 
 /**
  * A digit that would exceed `MAX_QUANTITY` is ignored. Pass `null` as `quantity` for the first

@@ -1,14 +1,26 @@
 import type { CatalogItem } from "@/api/generated/model";
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-const WORDS = /[\p{L}\p{N}]+/gu;
+const WORD_SEPARATOR = /[^\p{L}\p{N}]/u;
 
 function foldText(text: string): string {
+  // A search folds every description of the catalog, and normalization is its slowest step.
+  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
   return text.normalize("NFD").replace(COMBINING_ACCENTS, "").toLowerCase();
 }
 
-function splitWords(foldedText: string): string[] {
-  return foldedText.match(WORDS) ?? [];
+function getQueryWords(query: string): string[] {
+  return foldText(query)
+    .split(WORD_SEPARATOR)
+    .filter((word) => word !== "");
+}
+
+function hasWordWithPrefix(text: string, prefix: string): boolean {
+  for (let index = text.indexOf(prefix); index !== -1; index = text.indexOf(prefix, index + 1)) {
+    if (index === 0 || WORD_SEPARATOR.test(text.charAt(index - 1))) return true;
+  }
+  return false;
 }
 
 /**
@@ -16,15 +28,11 @@ function splitWords(foldedText: string): string[] {
  * Case, accents and punctuation are ignored. A query without words matches every text.
  */
 export function createTextMatcher(query: string): (text: string) => boolean {
-  const prefixes = splitWords(foldText(query));
+  const prefixes = getQueryWords(query);
 
   return (text) => {
     const foldedText = foldText(text);
-    // The substring test rejects most of a large catalog without splitting it into words.
-    if (!prefixes.every((prefix) => foldedText.includes(prefix))) return false;
-
-    const words = splitWords(foldedText);
-    return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
+    return prefixes.every((prefix) => hasWordWithPrefix(foldedText, prefix));
   };
 }
 
@@ -33,7 +41,7 @@ export function createItemMatcher(
   query: string,
 ): (item: Pick<CatalogItem, "id" | "description">) => boolean {
   const matchesText = createTextMatcher(query);
-  const queryCharacters = splitWords(query).join("").split("");
+  const queryCharacters = getQueryWords(query).join("").split("");
   const itemNumberPrefix = new RegExp(`^${queryCharacters.join("[\\W_]*")}`, "i");
 
   return ({ id, description }) => itemNumberPrefix.test(id) || matchesText(`${description} ${id}`);
