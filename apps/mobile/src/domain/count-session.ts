@@ -38,6 +38,10 @@ export function isPendingUpload(session: Pick<CountSession, "status">): boolean 
   return session.status === "queued" || session.status === "submitting";
 }
 
+export function getCountedLineCount(lines: readonly Pick<CountLine, "quantity">[]): number {
+  return lines.filter((line) => line.quantity !== null).length;
+}
+
 /** Returns `closetItems` in their given sequence, then the lines that have no closet item. */
 export function getCountRows(
   closetItems: readonly ClosetItem[],

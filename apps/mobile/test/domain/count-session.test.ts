@@ -1,4 +1,4 @@
-import { getCountRows } from "@/domain/count-session";
+import { getCountedLineCount, getCountRows } from "@/domain/count-session";
 
 import { buildCatalogItem, buildClosetItem, buildCountLine } from "../support/builders";
 
@@ -36,4 +36,8 @@ test("lists an item once when it was added by scan and then linked", () => {
   const rows = getCountRows([gauze], { lines });
 
   expect(rows).toEqual([{ catalogItem: gauze.catalogItem, closetItem: gauze, addedByScan: true }]);
+});
+
+test("a line of 0 is counted and a blank line is not", () => {
+  expect(getCountedLineCount([{ quantity: 4 }, { quantity: 0 }, { quantity: null }])).toBe(2);
 });

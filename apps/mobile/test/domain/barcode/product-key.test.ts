@@ -132,7 +132,7 @@ describe("an HIBC code", () => {
   });
 });
 
-test("any text gives null or a well-formed key, and never throws", () => {
+test("any text gives null or a well-formed key, and never throws", async () => {
   const fragmentArbitrary = fc.oneof(
     fc.constantFrom(GS, GTIN, "01", "(01)", "]d2", "+A123", "/", "+$", "https://a/01/", "?01="),
     fc.nat().map(String),
@@ -155,5 +155,5 @@ test("any text gives null or a well-formed key, and never throws", () => {
     },
   );
 
-  fc.assert(property, { seed: 3, numRuns: 10_000 });
+  await fc.assert(property, { seed: 3, numRuns: 10_000 });
 });
