@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
 import { createHttpApi } from "@/api/http-api";
@@ -7,13 +6,14 @@ import { deviceHaptics } from "@/services/device/haptics";
 import { createDeviceNetwork } from "@/services/device/network";
 import { deviceScanner } from "@/services/device/scanner/device-scanner";
 import { deviceSecureStore } from "@/services/device/secure-store";
+import { deviceStorage } from "@/services/device/storage";
 import type { Services } from "@/services/services";
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
     createApi: (context) => createHttpApi(apiUrl, context),
     generateUuid: randomUUID,
-    storage: AsyncStorage,
+    storage: deviceStorage,
     secureStore: deviceSecureStore,
     network: createDeviceNetwork(),
     haptics: deviceHaptics,

@@ -26,7 +26,7 @@ async function runStep(
     case "submit":
       return user.submitDraft(step.closetId);
     case "reopenFailedCount":
-      return user.reopenFailedCount(step.closetId);
+      return user.reopenFailedCount();
     case "deleteDraft":
       return user.deleteDraft(step.closetId);
     case "changeUser":
@@ -57,8 +57,8 @@ async function runStep(
 
 /** Leaves the signed-in user's app running, with no restart that would trigger an upload. */
 async function waitForUploads(user: SimulatedUser): Promise<void> {
-  // The first round lets requests in progress end, which can fail a count or expire the sign-in.
-  for (let round = 0; round < 2; round += 1) {
+  // One round can end in a late refusal, and the next in an expired sign-in.
+  for (let round = 0; round < 3; round += 1) {
     await user.retryFailedCounts();
     await jest.advanceTimersByTimeAsync(RECOVERY_DURATION_MS);
   }

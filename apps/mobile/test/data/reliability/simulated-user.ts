@@ -26,16 +26,13 @@ function getQuantities({ lines }: CountSession) {
   );
 }
 
-function listSessions(scope: UserScope, closetId: string): CountSession[] {
-  return scope.counts.store.getState().sessions.filter((session) => session.closetId === closetId);
-}
-
 function readClosetState(scope: UserScope, closetId: string): ClosetState {
-  const draft = findDraft(scope.counts.store.getState(), closetId);
+  const countState = scope.counts.store.getState();
+  const draft = findDraft(countState, closetId);
   return {
     draft: draft ? getQuantities(draft) : NOTHING_COUNTED,
-    submittedCounts: listSessions(scope, closetId)
-      .filter((session) => session !== draft)
+    submittedCounts: countState.sessions
+      .filter((session) => session.closetId === closetId && session !== draft)
       .map(getQuantities),
   };
 }
@@ -133,10 +130,13 @@ export function createSimulatedUser(phone: FakeServices) {
       await waitForAction(closetId, state, countActions.deleteDraft(session.id));
     },
 
-    async reopenFailedCount(closetId: string) {
+    async reopenFailedCount() {
       const scope = await openApp();
-      const session = listSessions(scope, closetId).find(({ status }) => status === "failed");
+      const session = scope.counts.store
+        .getState()
+        .sessions.find(({ status }) => status === "failed");
       if (!session) return;
+      const { closetId } = session;
       const draft = getQuantities(session);
       const { submittedCounts } = getModel(closetId).getShownState();
       const index = submittedCounts.findIndex((quantities) => quantities.join() === draft.join());

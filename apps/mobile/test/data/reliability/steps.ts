@@ -32,7 +32,7 @@ const stepArbitrary = fc.oneof(
     quantity: fc.option(fc.nat(99_999)),
   }),
   defineStep("submit", 6, { closetId }),
-  defineStep("reopenFailedCount", 2, { closetId }),
+  defineStep("reopenFailedCount", 4, {}),
   defineStep("deleteDraft", 1, { closetId }),
   defineStep("changeUser", 1, { user: fc.constantFrom(...USERS) }),
   // A write takes 2 ms, so the short waits end in the middle of one.
@@ -50,7 +50,7 @@ const stepArbitrary = fc.oneof(
   defineStep("timeOutUpload", 1, {}),
   defineStep("expireAccessToken", 1, {}),
   defineStep("expireSignIn", 1, {}),
-  defineStep("removeCloset", 1, { closetId }),
+  defineStep("removeCloset", 3, { closetId }),
 );
 
 export type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
