@@ -1,5 +1,3 @@
-const expoPreset = require("jest-expo/jest-preset");
-
 // Packages that publish untranspiled source or only ES modules.
 const TRANSFORMED_PACKAGES = [
   "react-native",
@@ -14,11 +12,17 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedOptions = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
-  transform: expoPreset.transform,
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
     "/node_modules/@react-native/babel-preset/",
   ],
+};
+
+const unitProject = {
+  ...sharedOptions,
+  displayName: "unit",
+  testMatch: ["<rootDir>/test/**/*.test.ts"],
+  transform: { "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
 };
 
 function createScreenProject(platform) {
@@ -39,9 +43,5 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [
-    { ...sharedOptions, displayName: "unit", testMatch: ["<rootDir>/test/**/*.test.ts"] },
-    createScreenProject("ios"),
-    createScreenProject("android"),
-  ],
+  projects: [unitProject, createScreenProject("ios"), createScreenProject("android")],
 };

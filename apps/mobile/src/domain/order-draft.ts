@@ -1,8 +1,15 @@
 import Big from "big.js";
 
-import type { CatalogItem, Closet, ClosetItem, OrderedItem } from "@/api/generated/model";
+import type {
+  CatalogItem,
+  Closet,
+  ClosetItem,
+  Order,
+  OrderedItem,
+  OrderLine,
+} from "@/api/generated/model";
 
-import { calculateReorderQuantity, isAtOrBelowPar } from "./reorder-quantity";
+import { calculateReorderQuantity, isAtOrBelowPar, roundUpToPacks } from "./reorder-quantity";
 
 export interface OrderDraftLine {
   catalogItem: CatalogItem;
@@ -20,7 +27,7 @@ export interface OrderDraft {
   discontinuedItems: CatalogItem[];
 }
 
-function isLater(timestamp: string | null, reference: string | null): boolean {
+export function isLater(timestamp: string | null, reference: string | null): boolean {
   if (!timestamp || !reference) return false;
   return Date.parse(timestamp) > Date.parse(reference);
 }
@@ -60,12 +67,51 @@ export function createOrderDraft(
   };
 }
 
+/** An order keeps no barcodes, and Order Review needs none. */
+function toCatalogItem(line: OrderLine): CatalogItem {
+  const { catalogItemId: id, description, unitOfMeasure, packSize, unitPrice } = line;
+  return {
+    id,
+    description,
+    unitOfMeasure,
+    packSize,
+    unitPrice,
+    barcode: null,
+    packBarcode: null,
+    active: true,
+  };
+}
+
+/** Prefills an order with the lines of a failed one, using each linked item's current pack size. */
+export function createDraftFromOrder(order: Order, closetItems: readonly ClosetItem[]): OrderDraft {
+  const closetItemsById = new Map(closetItems.map((item) => [item.catalogItemId, item]));
+  const lines = order.lines.map((line): OrderDraftLine => {
+    const closetItem = closetItemsById.get(line.catalogItemId);
+    const catalogItem = closetItem?.catalogItem ?? toCatalogItem(line);
+    return {
+      catalogItem,
+      quantity: roundUpToPacks(line.quantity, catalogItem.packSize),
+      onHandQuantity: closetItem?.lastQuantity ?? null,
+    };
+  });
+
+  return {
+    sessionId: order.sessionId,
+    lines: lines.filter((line) => line.catalogItem.active),
+    discontinuedItems: lines.map((line) => line.catalogItem).filter((item) => !item.active),
+  };
+}
+
 /** Returns the item's line on its newest open order. `orderedItems` is newest first. */
 export function findOpenOrderedItem(
   orderedItems: readonly OrderedItem[],
   catalogItemId: string,
 ): OrderedItem | null {
   return orderedItems.find((item) => item.isOpen && item.catalogItemId === catalogItemId) ?? null;
+}
+
+export function hasCountWithoutOrder({ lastCountedAt, lastOrderedAt }: Closet): boolean {
+  return lastCountedAt !== null && !isLater(lastOrderedAt, lastCountedAt);
 }
 
 /** Whether an item that was counted since the closet's last order has a reorder suggestion. */

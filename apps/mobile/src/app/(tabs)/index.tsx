@@ -1,0 +1,1 @@
+export { ClosetListScreen as default } from "@/features/closets/closet-list-screen";

@@ -1,0 +1,1 @@
+export { CountLayout as default } from "@/features/count/count-layout";

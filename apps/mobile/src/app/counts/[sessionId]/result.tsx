@@ -1,0 +1,1 @@
+export { CountResultScreen as default } from "@/features/count-review/count-result-screen";

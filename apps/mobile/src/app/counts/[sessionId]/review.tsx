@@ -1,0 +1,1 @@
+export { CountReviewScreen as default } from "@/features/count-review/count-review-screen";

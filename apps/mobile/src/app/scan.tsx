@@ -1,0 +1,1 @@
+export { ClosetScannerScreen as default } from "@/features/scan/closet-scanner-screen";

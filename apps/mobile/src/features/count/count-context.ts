@@ -1,0 +1,36 @@
+import { createContext, use } from "react";
+import { useStore } from "zustand";
+
+import type { ClosetItem } from "@/api/generated/model";
+import { useCountSelector } from "@/data/counts/hooks";
+import type { CountLine } from "@/domain/count-session";
+
+import type { CountViewState, CountViewStore } from "./count-view-store";
+
+interface CountContextValue {
+  sessionId: string;
+  closetId: string;
+  closetName: string;
+  closetItems: ClosetItem[];
+  view: CountViewStore;
+}
+
+export const CountContext = createContext<CountContextValue | null>(null);
+
+export function useCountContext(): CountContextValue {
+  const context = use(CountContext);
+  if (!context) throw new Error("useCountContext must be called inside CountLayout");
+  return context;
+}
+
+export function useCountView<Selection>(select: (state: CountViewState) => Selection): Selection {
+  return useStore(useCountContext().view, select);
+}
+
+/** Re-renders only when the result of `select` changes, by shallow comparison. */
+export function useCountLines<Selection>(select: (lines: CountLine[]) => Selection): Selection {
+  const { sessionId } = useCountContext();
+  return useCountSelector((sessions) =>
+    select(sessions.find(({ id }) => id === sessionId)?.lines ?? []),
+  );
+}

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from "react-native";
+
+import { useCountActions, useSaveStatus } from "@/data/counts/hooks";
+import { getCountedLineCount } from "@/domain/count-session";
+import { formatProgress } from "@/features/common/format-number";
+import { spacing } from "@/theme/tokens";
+import { Icon } from "@/ui/icon";
+import { Notice } from "@/ui/notice";
+import { ProgressBar } from "@/ui/progress-bar";
+import { Text } from "@/ui/text";
+import { useIsLargeText } from "@/ui/text-scale";
+import { useAnnouncement } from "@/ui/use-announcement";
+
+import { useCountContext, useCountLines } from "./count-context";
+
+const SAVE_INDICATORS = {
+  saving: { label: "Saving…", icon: "clock", color: "textMuted" },
+  saved: { label: "Draft saved", icon: "check", color: "textMuted" },
+  failed: { label: "Not saved", icon: "error", color: "danger" },
+} as const;
+
+function SaveIndicator() {
+  const { label, icon, color } = SAVE_INDICATORS[useSaveStatus(useCountContext().sessionId)];
+  const isLargeText = useIsLargeText();
+  return (
+    <View accessible role="group" aria-label={label} style={styles.indicator}>
+      <Icon name={icon} size={16} color={color} />
+      {!isLargeText && (
+        <Text size="caption" color={color}>
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function SaveFailureNotice() {
+  const { sessionId } = useCountContext();
+  const { retrySave } = useCountActions();
+  if (useSaveStatus(sessionId) !== "failed") return null;
+  return (
+    <Notice
+      tone="danger"
+      icon="error"
+      title="Couldn't save your last changes"
+      message="Keep Parline open and free up space on this phone."
+      actionLabel="Retry"
+      onPress={() => retrySave(sessionId)}
+    />
+  );
+}
+
+export function CountProgress({ rowCount }: { rowCount: number }) {
+  const countedCount = useCountLines(getCountedLineCount);
+  const progress = formatProgress(countedCount, rowCount);
+  const isComplete = rowCount > 0 && countedCount === rowCount;
+  useAnnouncement(progress);
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Text size="label" font="medium" color={isComplete ? "success" : "text"}>
+          {progress}
+        </Text>
+        <SaveIndicator />
+      </View>
+      <ProgressBar
+        label="Count progress"
+        value={countedCount}
+        max={rowCount}
+        color={isComplete ? "success" : "primary"}
+      />
+      <SaveFailureNotice />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  indicator: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+});

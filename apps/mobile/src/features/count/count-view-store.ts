@@ -1,0 +1,55 @@
+import { createStore } from "zustand";
+
+/** What the screens of one count show. None of it is saved; the quantities are in `data/counts`. */
+export interface CountViewState {
+  /** The catalog item whose quantity the keypad edits. `null` hides the keypad. */
+  activeItemId: string | null;
+  /** The scan that reached the active item. While it is set, Next reopens the scanner. */
+  activeScanText: string | null;
+  /** `false` until the first digit, which replaces the previous quantity. */
+  isTyping: boolean;
+  /** `null` while the search field is closed. */
+  query: string | null;
+  /**
+   * The items that the Uncounted filter hides, or `null` without the filter. It is a snapshot, so
+   * that a row does not vanish at its first digit.
+   */
+  hiddenItemIds: ReadonlySet<string> | null;
+  overlay: "scanner" | "catalog" | null;
+  /** Closet item ids in the order they were counted, offered after the submit. */
+  suggestedSequence: string[] | null;
+}
+
+export type CountViewStore = ReturnType<typeof createCountViewStore>;
+
+export function createCountViewStore() {
+  const store = createStore<CountViewState>(() => ({
+    activeItemId: null,
+    activeScanText: null,
+    isTyping: false,
+    query: null,
+    hiddenItemIds: null,
+    overlay: null,
+    suggestedSequence: null,
+  }));
+
+  /** Opens the keypad on a visible row, or hides it for `null`. */
+  function activateItem(activeItemId: string | null) {
+    store.setState({ activeItemId, activeScanText: null, isTyping: false });
+  }
+
+  /** Opens the keypad on an item that was reached from outside the list. */
+  function jumpToItem(activeItemId: string, activeScanText: string | null = null) {
+    store.setState({ activeItemId, activeScanText, isTyping: false, query: null, overlay: null });
+  }
+
+  function openOverlay(overlay: "scanner" | "catalog") {
+    store.setState({ overlay, activeItemId: null });
+  }
+
+  function closeOverlay() {
+    store.setState({ overlay: null, activeScanText: null });
+  }
+
+  return { ...store, activateItem, jumpToItem, openOverlay, closeOverlay };
+}

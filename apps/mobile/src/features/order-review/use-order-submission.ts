@@ -1,0 +1,77 @@
+import { useState } from "react";
+
+import { ApiError } from "@/api/errors";
+import type { Closet, Order } from "@/api/generated/model";
+import { useTransferBlocker } from "@/data/connection/hooks";
+import { useOrderedItems, usePlaceOrder } from "@/data/orders/hooks";
+import type { OrderInput } from "@/data/orders/order-sender";
+import { findOpenOrderedItem, isLater } from "@/domain/order-draft";
+import { formatCount } from "@/features/common/format-number";
+
+/** An order that may double another one, held until the admin confirms it. */
+interface RepeatOrder {
+  title: string;
+  message: string;
+  input: OrderInput;
+}
+
+export function useOrderSubmission(closet: Closet, onPlaced: (order: Order) => void) {
+  const placeOrder = usePlaceOrder();
+  const orderedItemsQuery = useOrderedItems(closet.id);
+  const hasNetwork = useTransferBlocker() !== "offline";
+  const [repeatOrder, setRepeatOrder] = useState<RepeatOrder | null>(null);
+  const [error, setError] = useState<Error | null>(null);
+
+  function handleError(requestError: Error, input: OrderInput) {
+    if (requestError instanceof ApiError && requestError.code === "order_already_placed") {
+      setRepeatOrder({
+        title: "This count already has an order",
+        message: "If you submit this one too, both will ship.",
+        input: { ...input, allowAdditionalOrder: true },
+      });
+    } else {
+      setError(requestError);
+    }
+  }
+
+  function sendOrder(input: OrderInput) {
+    setRepeatOrder(null);
+    setError(null);
+    placeOrder.mutate(input, { onSuccess: onPlaced, onError: handleError });
+  }
+
+  /** Checks the open orders again first: a colleague may have ordered since this screen opened. */
+  async function submitOrder(input: OrderInput) {
+    if (!hasNetwork) return sendOrder(input);
+    const { data: orderedItems = [], error: checkError } = await orderedItemsQuery.refetch();
+    if (checkError) return setError(checkError);
+
+    const repeatedLines = input.lines.flatMap(({ catalogItem }) => {
+      const openItem = findOpenOrderedItem(orderedItems, catalogItem.id);
+      return openItem
+        ? { description: catalogItem.description, orderedAt: openItem.orderedAt }
+        : [];
+    });
+    if (repeatedLines.length === 0) return sendOrder(input);
+
+    // Confirming a repeat of an older order leaves the server's guard for this count in force.
+    const allowAdditionalOrder = repeatedLines.some((line) =>
+      isLater(line.orderedAt, closet.lastCountedAt),
+    );
+    setRepeatOrder({
+      title: `${formatCount(repeatedLines.length, "item")} already on order`,
+      message: repeatedLines.map((line) => line.description).join("\n"),
+      input: { ...input, allowAdditionalOrder },
+    });
+  }
+
+  return {
+    error,
+    repeatOrder,
+    // Stays true after a success, so that a tap while the screen closes sends nothing.
+    isSending: placeOrder.isPending || placeOrder.isSuccess,
+    submitOrder,
+    sendOrder,
+    cancelRepeatOrder: () => setRepeatOrder(null),
+  };
+}

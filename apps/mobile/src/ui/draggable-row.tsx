@@ -1,0 +1,91 @@
+import type { ReactNode } from "react";
+import {
+  type AccessibilityActionEvent,
+  Pressable,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from "react-native";
+import { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
+
+import { type ColorName, useColors } from "@/theme/colors";
+import { FLOATING_SHADOW, spacing, touchTargets } from "@/theme/tokens";
+
+import { Icon } from "./icon";
+
+export const DRAG_HANDLE_WIDTH = touchTargets.minimum;
+
+const MOVE_ACTIONS = [
+  { name: "moveUp", label: "Move up" },
+  { name: "moveDown", label: "Move down" },
+];
+
+interface DraggableRowProps {
+  /** Names the row in the handle's accessibility label. */
+  label: string;
+  /** Called for the screen reader's move actions. Without it the row has no handle. */
+  onMove?: (offset: 1 | -1) => void;
+  background?: ColorName;
+  style?: ViewProps["style"];
+  children: ReactNode;
+}
+
+/** A row of a `DragList`. */
+export function DraggableRow({
+  label,
+  onMove,
+  background = "background",
+  style,
+  children,
+}: DraggableRowProps) {
+  const colors = useColors();
+  const startDrag = useReorderableDrag();
+  const isDragging = useIsActive();
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    onMove?.(nativeEvent.actionName === "moveUp" ? -1 : 1);
+  }
+
+  return (
+    <View
+      style={[
+        styles.row,
+        { backgroundColor: colors[background], borderColor: colors.border },
+        !onMove && styles.withoutHandle,
+        isDragging && styles.dragging,
+        style,
+      ]}
+    >
+      {onMove && (
+        <Pressable
+          role="button"
+          aria-label={`Move ${label}`}
+          accessibilityActions={MOVE_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}
+          onPressIn={startDrag}
+          style={styles.handle}
+        >
+          <Icon name="dragHandle" color="textMuted" />
+        </Pressable>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: spacing.lg,
+    borderBottomWidth: 1,
+  },
+  withoutHandle: { paddingLeft: spacing.lg },
+  dragging: { boxShadow: FLOATING_SHADOW },
+  handle: {
+    alignSelf: "stretch",
+    width: DRAG_HANDLE_WIDTH,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});
