@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 
 import { createInvitation } from "../auth/invitations.ts";
 import { revokeRefreshTokens } from "../auth/refresh-tokens.ts";
-import type { Database } from "../db/database.ts";
+import type { Database, PooledDatabase } from "../db/database.ts";
 import type { RunWithDatabase } from "../db/run-with-database.ts";
 import { invitations, users } from "../db/schema/auth.ts";
 
@@ -43,7 +43,7 @@ async function inviteUser(database: Database, email: string) {
 }
 
 /** Also revokes the user's tokens and invitation, which enabling the user must not revive. */
-async function disableUser(database: Database, email: string): Promise<void> {
+async function disableUser(database: PooledDatabase, email: string): Promise<void> {
   const { id } = await getUserByEmail(database, email);
   await database.transaction(async (transaction) => {
     await transaction.delete(invitations).where(eq(invitations.userId, id));

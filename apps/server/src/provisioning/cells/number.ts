@@ -8,10 +8,12 @@ export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 const MAX_PRICE = 99_999_999;
 const MAX_PRICE_DECIMAL_COUNT = 6;
 const CURRENCY_SYMBOL_PATTERN = /^[$€£¥] ?| ?[$€£¥]$/;
+
+/** Digits, either plain or grouped in thousands, then an optional fraction and exponent. */
 const DECIMAL_POINT_PATTERN =
-  /^-?(?=\.?\d)(?:\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+)(?:\.\d+)?(?:e[+-]?\d+)?$/i;
+  /^-?(?=\.?\d)(?:\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+(?!e))(?:\.\d+)?(?:e[+-]?\d+)?$/i;
 const DECIMAL_COMMA_PATTERN =
-  /^-?(?=,?\d)(?:\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,\d+)?(?:e[+-]?\d+)?$/i;
+  /^-?(?=,?\d)(?:\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+(?!e))(?:,\d+)?(?:e[+-]?\d+)?$/i;
 
 /** Returns the value of `text` under each separator, or NaN where it is not a number. */
 function parseWithEachSeparator(text: string): Record<DecimalSeparator, number> {

@@ -4,7 +4,7 @@ import { pipeline } from "node:stream/promises";
 import { type SQL, sql } from "drizzle-orm";
 import Papa from "papaparse";
 
-import type { Database } from "../../db/database.ts";
+import type { Database, PooledDatabase } from "../../db/database.ts";
 import { getAccountByCode } from "../accounts.ts";
 import { FORMULA_PATTERN } from "../cells/text.ts";
 import { EXPORT_QUERIES, type ExportFilter, type ExportKind } from "./queries.ts";
@@ -13,7 +13,7 @@ const FILTER_NAMES = ["account", "from", "to"] as const;
 
 /** Streams the records to `output`, which stays open. Memory use is independent of their number. */
 export async function exportCsv(
-  database: Database,
+  database: PooledDatabase,
   kind: ExportKind,
   filter: ExportFilter,
   output: Writable,

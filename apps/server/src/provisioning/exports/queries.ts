@@ -78,7 +78,7 @@ const closetItemsQuery: ExportQuery = {
   filters: ["account"],
   buildSql: (filter) => sql`
     select erp_customer_code, closets.name as closet_name, catalog_item_id as item_number, par, max,
-      row_number() over (partition by closet_id order by sort_order) as sequence
+      row_number() over (partition by closet_id order by sort_order, catalog_item_id) as sequence
     from closet_items
     join closets on closets.id = closet_items.closet_id
     join accounts on accounts.id = closets.account_id

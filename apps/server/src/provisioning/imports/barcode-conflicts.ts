@@ -1,9 +1,9 @@
-import { or } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
-import { catalogItems } from "../../db/schema/catalog.ts";
+import type { CatalogItem } from "../../catalog/schemas.ts";
+import type { Database } from "../../db/database.ts";
 import { iterateBatches } from "./batches.ts";
 import type { Change, ImportContext } from "./importer.ts";
-import { matchesAny } from "./queries.ts";
 
 /** A scan of any of these identifies an item, so no value may occur on two items. */
 const CODE_FIELDS = [
@@ -12,7 +12,7 @@ const CODE_FIELDS = [
   { field: "packBarcode", column: "pack_barcode" },
 ] as const;
 
-type ItemCodes = Pick<typeof catalogItems.$inferSelect, "id" | "barcode" | "packBarcode">;
+type ItemCodes = Pick<CatalogItem, "id" | "barcode" | "packBarcode">;
 
 /** Checks the catalog as it would be after the import, so one file can move a barcode. */
 export async function reportBarcodeConflicts(
@@ -44,22 +44,27 @@ async function loadRetainedCodes(
   changes: Change<ItemCodes>[],
   { transaction, onProgress }: ImportContext,
 ): Promise<Map<string, string>> {
-  const { id, barcode, packBarcode } = catalogItems;
   const changedItemIds = new Set(changes.map((change) => change.before?.id));
   const itemIdsByCode = new Map<string, string>();
 
   for (const batch of iterateBatches(changes, "Checking barcodes", onProgress)) {
     const codes = batch.flatMap((change) => listCodes(change.after));
-    const storedItems = await transaction
-      .select({ id, barcode, packBarcode })
-      .from(catalogItems)
-      .where(or(...CODE_FIELDS.map(({ field }) => matchesAny(catalogItems[field], codes))));
-    for (const item of storedItems) {
+    for (const item of await findItemsByCodes(transaction, codes)) {
       if (changedItemIds.has(item.id)) continue;
       for (const code of listCodes(item)) itemIdsByCode.set(code, item.id);
     }
   }
   return itemIdsByCode;
+}
+
+async function findItemsByCodes(transaction: Database, codes: string[]): Promise<ItemCodes[]> {
+  const { rows } = await transaction.execute<ItemCodes>(sql`
+    with codes as (select json_array_elements_text(${JSON.stringify(codes)}) as code)
+    select id, barcode, pack_barcode as "packBarcode" from catalog_items join codes on code = id
+    union select id, barcode, pack_barcode from catalog_items join codes on code = barcode
+    union select id, barcode, pack_barcode from catalog_items join codes on code = pack_barcode
+  `);
+  return rows;
 }
 
 function listCodes(item: ItemCodes): string[] {

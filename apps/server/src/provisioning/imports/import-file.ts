@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 
-import type { Database } from "../../db/database.ts";
+import type { PooledDatabase } from "../../db/database.ts";
 import type { Cell } from "../tables/sheet.ts";
 import { accountImporter } from "./accounts.ts";
 import { iterateBatches } from "./batches.ts";
@@ -41,7 +41,7 @@ export interface ImportSummary {
 
 /** Imports every row of the file, or throws an error that lists the invalid rows. */
 export async function importFile(
-  database: Database,
+  database: PooledDatabase,
   kind: ImportKind,
   filePath: string,
   options: ImportOptions = {},

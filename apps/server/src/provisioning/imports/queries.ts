@@ -11,8 +11,8 @@ export function matchesAny(expression: SQLWrapper, values: string[]): SQL {
 }
 
 /**
- * Inserts or updates by id the columns that the records have. It binds one array per column, which
- * is several times faster than Drizzle's insert with one parameter per value.
+ * Inserts or updates by id the columns that the records have. It binds one JSON parameter, which is
+ * several times faster than Drizzle's insert with one parameter per value.
  */
 export async function upsertRecords(
   transaction: Database,
@@ -23,14 +23,13 @@ export async function upsertRecords(
   const columns = Object.entries(getTableColumns(table)).filter(([key]) => keys.includes(key));
   const names = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
   const assignments = names.map((name) => sql`${name} = excluded.${name}`);
-  const arrays = columns.map(([key, column]) => {
-    const values = records.map((record) => record[key]);
-    return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
-  });
+  const fields = columns.map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
 
   await transaction.execute(sql`
     insert into ${table} (${sql.join(names, sql`, `)})
-    select * from unnest(${sql.join(arrays, sql`, `)})
+    select * from json_to_recordset(${JSON.stringify(records)}) as (${sql.join(fields, sql`, `)})
     on conflict (id) do update set ${sql.join(assignments, sql`, `)}
   `);
 }

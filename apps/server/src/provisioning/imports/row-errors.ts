@@ -44,6 +44,7 @@ export class RowErrors {
 
 function quoteValue(value: RowError["value"]): string {
   if (value === null || value === undefined) return "a value";
-  const text = String(value);
+  // A control character would garble the terminal.
+  const text = String(value).replaceAll(/\p{Cc}/gu, "\uFFFD");
   return text.length > MAX_VALUE_LENGTH ? `"${text.slice(0, MAX_VALUE_LENGTH)}…"` : `"${text}"`;
 }

@@ -79,5 +79,5 @@ function listItems(database: Database, closetId: string) {
     .from(closetItems)
     .innerJoin(catalogItems, eq(catalogItems.id, closetItems.catalogItemId))
     .where(and(eq(closetItems.closetId, closetId), eq(closetItems.active, true)))
-    .orderBy(closetItems.sortOrder);
+    .orderBy(closetItems.sortOrder, closetItems.catalogItemId);
 }

@@ -69,10 +69,12 @@ export class LabelDocument {
   drawText(text: string, { x, y, width, height }: Box, style: TextStyle): number {
     const { minSize = style.size, color = "black", align } = style;
     const pdf = this.#pdf.font(this.#selectFont(text, style)).fillColor(COLORS[color]);
-    const measureHeight = (size: number) => pdf.fontSize(size).heightOfString(text, { width });
+    const fitsAtSize = (size: number) =>
+      pdf.fontSize(size).heightOfString(text, { width }) <= height &&
+      text.split(/[ -]/).every((word) => pdf.widthOfString(word) <= width);
 
     let size = style.size;
-    while (size > minSize && measureHeight(size) > height) size -= FONT_SIZE_STEP;
+    while (size > minSize && !fitsAtSize(size)) size -= FONT_SIZE_STEP;
     pdf.fontSize(size).text(text, x, y, { width, height, align, ellipsis: true });
     return pdf.y - y;
   }

@@ -9,18 +9,22 @@ const STYLED_INTEGER_PATTERN =
   /<c r="(\w+)" s="(\d+)"(?: t="n")?>(?:<f[^>]*>[^<]*(?:<\/f>)?)?<v>(\d+)<\/v>/g;
 
 /**
- * Returns a copy of the workbook in which two kinds of cell hold the text that Excel displays.
+ * Returns the workbook with two kinds of cell replaced by the text that Excel displays.
  * read-excel-file would return #N/A as a blank, which erases a stored value, and 123 in the number
  * format 000000 as 123, which is a different item number than 000123.
  */
 export function storeDisplayedText(workbook: Buffer): Buffer {
   const files = unpackWorkbook(workbook);
   const paddedLengths = getPaddedLengths(strFromU8(files["xl/styles.xml"] ?? new Uint8Array()));
-  for (const [path, content] of Object.entries(files)) {
-    if (!WORKSHEET_PATH_PATTERN.test(path)) continue;
-    const xml = strFromU8(content);
-    const rewrittenXml = rewriteCells(xml, paddedLengths);
-    if (rewrittenXml !== xml) files[path] = strToU8(rewrittenXml);
+  const hasPaddedStyle = paddedLengths.some((length) => length > 0);
+  const affectedSheets = Object.entries(files).filter(
+    ([path, content]) =>
+      WORKSHEET_PATH_PATTERN.test(path) && (hasPaddedStyle || hasErrorCell(content)),
+  );
+  if (affectedSheets.length === 0) return workbook;
+
+  for (const [path, content] of affectedSheets) {
+    files[path] = strToU8(rewriteCells(strFromU8(content), paddedLengths));
   }
   return Buffer.from(zipSync(files, { level: 0 }).buffer);
 }
@@ -47,15 +51,18 @@ function getPaddedLengths(stylesXml: string): number[] {
   return [...cellStyles].map(([, formatId]) => lengthsByFormatId.get(formatId) ?? 0);
 }
 
-function rewriteCells(worksheetXml: string, paddedLengths: number[]): string {
-  const xml = worksheetXml.replaceAll(ERROR_TYPE_PATTERN, '$1t="str"');
-  if (paddedLengths.every((length) => length === 0)) return xml;
+function hasErrorCell({ buffer, byteOffset, length }: Uint8Array): boolean {
+  return Buffer.from(buffer, byteOffset, length).includes(' t="e"');
+}
 
-  return xml.replaceAll(
-    STYLED_INTEGER_PATTERN,
-    (cellXml, reference: string, styleIndex: string, digits: string) => {
-      const text = digits.padStart(paddedLengths[Number(styleIndex)] ?? 0, "0");
-      return text === digits ? cellXml : `<c r="${reference}" t="str"><v>${text}</v>`;
-    },
-  );
+function rewriteCells(worksheetXml: string, paddedLengths: number[]): string {
+  return worksheetXml
+    .replaceAll(ERROR_TYPE_PATTERN, '$1t="str"')
+    .replaceAll(
+      STYLED_INTEGER_PATTERN,
+      (cellXml, reference: string, styleIndex: string, digits: string) => {
+        const text = digits.padStart(paddedLengths[Number(styleIndex)] ?? 0, "0");
+        return text === digits ? cellXml : `<c r="${reference}" t="str"><v>${text}</v>`;
+      },
+    );
 }

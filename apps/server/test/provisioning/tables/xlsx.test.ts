@@ -1,0 +1,85 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { expect, test } from "vitest";
+import writeWorkbook, { type Cell } from "write-excel-file/node";
+
+import { readTable, type TableOptions } from "../../../src/provisioning/tables/read-table.ts";
+import { writeTemporaryFile } from "../../support/import-files.ts";
+
+const JANUARY_SHEET = { sheet: "January", data: [["value"], ["old"]] };
+const FEBRUARY_SHEET = { sheet: "February", data: [["value"], ["new"]] };
+
+function buildWorkbook(cell: Cell): Promise<Buffer> {
+  return writeWorkbook([["Price list"], [], ["Value"], [cell]]).toBuffer();
+}
+
+async function readFirstCell(workbook: Uint8Array, options?: TableOptions) {
+  const table = await readTable(await writeTemporaryFile(workbook), ["value"], options);
+  return table.rows[0]?.cells[0];
+}
+
+test.each([
+  ["text with leading zeros", "000123", "000123"],
+  ["a number that its format pads with zeros", { value: 123, format: "000000" }, "000123"],
+  ["a number that its format rounds", { value: 0.1875, format: "0.00" }, 0.1875],
+  ["a 14-digit number", 10061414101230, 10061414101230],
+  ["a number with binary rounding noise", 0.1 + 0.2, 0.3],
+  ["a number with more digits than Excel keeps", 1.23456789012345e17, "1.23456789012345e+17"],
+  ["a date", { value: new Date("2027-03-04"), format: "dd/mm/yyyy" }, "2027-03-04"],
+  ["a boolean", false, "false"],
+])("reads %s", async (_name, cell, expected) => {
+  expect(await readFirstCell(await buildWorkbook(cell))).toBe(expected);
+});
+
+test("reads an error cell as its text, not as a blank", async () => {
+  const files = unzipSync(await buildWorkbook(1));
+  const sheetPath = "xl/worksheets/sheet1.xml";
+  const sheetXml = strFromU8(files[sheetPath] ?? new Uint8Array());
+  files[sheetPath] = strToU8(
+    sheetXml.replace(/<c r="A4".*<\/c>/, '<c r="A4" t="e"><v>#N/A</v></c>'),
+  );
+
+  expect(await readFirstCell(zipSync(files))).toBe("#N/A");
+});
+
+test("finds the sheet that has the required columns", async () => {
+  const notesSheet = { sheet: "Notes", data: [["Read me"]] };
+  const workbook = await writeWorkbook([notesSheet, FEBRUARY_SHEET]).toBuffer();
+
+  expect(await readFirstCell(workbook)).toBe("new");
+});
+
+test("refuses to choose between two sheets with the required columns", async () => {
+  const workbook = await writeWorkbook([JANUARY_SHEET, FEBRUARY_SHEET]).toBuffer();
+
+  await expect(readFirstCell(workbook)).rejects.toThrow(
+    '"January", "February". Choose one with --sheet',
+  );
+});
+
+test("reads the sheet that is named", async () => {
+  const workbook = await writeWorkbook([JANUARY_SHEET, FEBRUARY_SHEET]).toBuffer();
+
+  expect(await readFirstCell(workbook, { sheet: "February" })).toBe("new");
+});
+
+test("lists the sheets when the named one does not exist", async () => {
+  const workbook = await writeWorkbook([JANUARY_SHEET]).toBuffer();
+
+  await expect(readFirstCell(workbook, { sheet: "March" })).rejects.toThrow(
+    'Its sheets: "January"',
+  );
+});
+
+test("refuses a truncated workbook", async () => {
+  const workbook = await buildWorkbook(1);
+
+  await expect(readFirstCell(workbook.subarray(0, 500))).rejects.toThrow(
+    "Cannot read the workbook",
+  );
+});
+
+test("refuses an .xls workbook", async () => {
+  const workbook = Buffer.from("d0cf11e0a1b11ae1", "hex");
+
+  await expect(readFirstCell(workbook)).rejects.toThrow("Save it as .xlsx or CSV");
+});
