@@ -23,7 +23,7 @@ export async function openUserScope(
   tokenStore: TokenStore,
 ) {
   const { network, generateUuid } = services;
-  const { cacheStorage, close: closeStores, ...stores } = await openUserStores(services, userId);
+  const { cacheStorage, closeStores, ...stores } = await openUserStores(services, userId);
   const { catalogCache, counts, sequences, settings, unresolvedOrders } = stores;
   const connection = await openConnectionStore(network);
   const api = services.createApi({ tokenStore, setServerReachable: connection.setServerReachable });
@@ -67,7 +67,7 @@ export async function openUserScope(
   });
 
   /** Waits for local writes, but not for requests, whose responses are then ignored. */
-  async function close(): Promise<void> {
+  async function releaseResources(): Promise<void> {
     isClosed = true;
     unsubscribeFromNetwork();
     unsubscribeFromSettings();
@@ -100,6 +100,6 @@ export async function openUserScope(
     }),
     placeOrder: createOrderSender({ api, connection, unresolvedOrders, generateUuid }),
     resumeSync,
-    close,
+    releaseResources,
   };
 }

@@ -21,7 +21,7 @@ export async function openUserStores(services: DataServices, userId: string) {
   ]);
   await pruneSentCounts(counts);
 
-  async function close(): Promise<void> {
+  async function closeStores(): Promise<void> {
     cacheStorage.close();
     await counts.flushWrites();
     recordStorage.close();
@@ -35,6 +35,6 @@ export async function openUserStores(services: DataServices, userId: string) {
     unresolvedOrders,
     settings,
     unreadableKeys: recordStorage.listUnreadableKeys(),
-    close,
+    closeStores,
   };
 }

@@ -101,7 +101,7 @@ export function createTestApp(services = createTestServices()) {
     async restart(): Promise<void> {
       const storedValues = new Map(storage.values);
       stopDownloads();
-      await controller.close();
+      await controller.closeController();
       storage.values.clear();
       for (const [key, value] of storedValues) storage.values.set(key, value);
 

@@ -87,7 +87,7 @@ export function createAuthController(services: DataServices) {
   async function closeScope(authState: AuthState): Promise<void> {
     const scope = getCurrentSignIn()?.scope;
     store.setState({ authState });
-    await scope?.close();
+    await scope?.releaseResources();
   }
 
   async function expireAuthSession(authSession: StoredAuthSession): Promise<void> {
@@ -150,7 +150,7 @@ export function createAuthController(services: DataServices) {
   }
 
   /** Releases the open scope and keeps the stored sign-in for the next `restoreAuthSession`. */
-  function close(): Promise<void> {
+  function closeController(): Promise<void> {
     return mutex.runExclusive(() => closeScope({ status: "loading" }));
   }
 
@@ -159,6 +159,6 @@ export function createAuthController(services: DataServices) {
     actions: { signIn, setPassword, signOut },
     restoreAuthSession,
     resumeSync,
-    close,
+    closeController,
   };
 }

@@ -9,20 +9,20 @@ import { startOfflineDownloads } from "@/data/downloads/offline-downloads";
 import { useServices } from "@/services/services";
 
 export function AuthProvider({ children }: { children: ReactNode }) {
-  const { controller, retain } = getSharedAuthController(useServices());
+  const { controller, retainController } = getSharedAuthController(useServices());
   const scope = useStore(controller.store, (state) => selectCurrentSignIn(state)?.scope);
 
   useEffect(() => {
-    const release = retain();
+    const releaseController = retainController();
     void controller.restoreAuthSession();
     const subscription = AppState.addEventListener("change", (appState) => {
       if (appState === "active") void controller.resumeSync();
     });
     return () => {
       subscription.remove();
-      void release();
+      void releaseController();
     };
-  }, [controller, retain]);
+  }, [controller, retainController]);
 
   // Started here and not by the scope, so that the background task spends its time on uploads.
   useEffect(() => scope && startOfflineDownloads(scope), [scope]);

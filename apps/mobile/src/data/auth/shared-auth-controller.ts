@@ -4,7 +4,7 @@ import type { DataServices } from "@/services/services";
 interface SharedAuthController {
   controller: AuthController;
   /** Returns a release function. The controller is closed when every caller has released it. */
-  retain: () => () => Promise<void>;
+  retainController: () => () => Promise<void>;
 }
 
 const sharedControllers = new WeakMap<DataServices, SharedAuthController>();
@@ -15,11 +15,11 @@ function createSharedAuthController(services: DataServices): SharedAuthControlle
 
   return {
     controller,
-    retain: () => {
+    retainController: () => {
       referenceCount += 1;
       return async () => {
         referenceCount -= 1;
-        if (referenceCount === 0) await controller.close();
+        if (referenceCount === 0) await controller.closeController();
       };
     },
   };

@@ -69,7 +69,7 @@ export function createCountActions({
   }
 
   /** Resolves when the queued count is stored, without waiting for its upload. */
-  async function submit(sessionId: string, closetItems: readonly ClosetItem[]): Promise<void> {
+  async function submitDraft(sessionId: string, closetItems: readonly ClosetItem[]): Promise<void> {
     await counts.commitSession(sessionId, (draft) => buildQueuedSession(draft, closetItems));
     void uploadPending();
   }
@@ -101,7 +101,7 @@ export function createCountActions({
     setQuantity,
     addLine,
     retrySave,
-    submit,
+    submit: submitDraft,
     retryUpload,
     reopenAsDraft,
     deleteDraft,

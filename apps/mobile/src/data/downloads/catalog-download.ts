@@ -13,8 +13,6 @@ interface CatalogDownloadState {
   isDownloading: boolean;
 }
 
-export type CatalogDownload = ReturnType<typeof createCatalogDownload>;
-
 export function isTooLargeToCache({ itemCount }: CatalogVersion): boolean {
   return itemCount > MAX_CACHED_ITEMS;
 }

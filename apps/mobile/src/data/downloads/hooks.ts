@@ -1,7 +1,7 @@
+import { useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
 import { useUserScope } from "@/data/auth/hooks";
-import { useClosets } from "@/data/closets/hooks";
 import { useTransferBlocker } from "@/data/connection/hooks";
 import { isCopyCurrent, isTooLargeToCache } from "@/data/downloads/catalog-download";
 import { isDownloaded } from "@/data/downloads/closet-items-download";
@@ -25,8 +25,11 @@ export interface OfflineDataStatus {
 }
 
 function useClosetProgress(): OfflineDataStatus["closets"] {
-  const { index, isDownloading } = useStore(useUserScope().closetItemsDownload.store);
-  const closets = useClosets().data;
+  const scope = useUserScope();
+  const { index, isDownloading } = useStore(scope.closetItemsDownload.store);
+  // Disabled, so that showing the status does not itself start a refresh.
+  const closets = useQuery({ ...scope.closets.listQuery, enabled: false }, scope.queryClient).data
+    ?.items;
   const downloadedCount = closets?.filter((closet) => isDownloaded(closet, index)).length ?? 0;
 
   function getStatus(): ClosetDownloadStatus {

@@ -8,8 +8,6 @@ const DEFAULT_SETTINGS = { isWifiOnly: true };
 
 const settingsSchema = z.object({ isWifiOnly: z.boolean() });
 
-export type SettingsStore = Awaited<ReturnType<typeof openSettingsStore>>;
-
 export async function openSettingsStore(storage: RecordStorage) {
   const storedSettings = await storage.readRecord(SETTINGS_KEY, settingsSchema);
   const store = createStore(() => storedSettings ?? DEFAULT_SETTINGS);

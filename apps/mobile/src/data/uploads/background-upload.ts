@@ -3,12 +3,12 @@ import type { DataServices } from "@/services/services";
 
 export function registerBackgroundUpload(services: DataServices): void {
   services.backgroundTask.register(async () => {
-    const { controller, retain } = getSharedAuthController(services);
-    const release = retain();
+    const { controller, retainController } = getSharedAuthController(services);
+    const releaseController = retainController();
     try {
       await controller.resumeSync();
     } finally {
-      await release();
+      await releaseController();
     }
   });
 }

@@ -12,15 +12,15 @@ async function setUpClosedApp(): Promise<FakeServices> {
   await app.signIn(COUNTER);
   await app.setNetworkType("none");
   await app.submitGloves(4);
-  await app.controller.close();
+  await app.controller.closeController();
   services.network.setType("wifi");
   registerBackgroundUpload(services);
   return services;
 }
 
 async function openScreens(services: FakeServices) {
-  const { controller, retain } = getSharedAuthController(services);
-  retain();
+  const { controller, retainController } = getSharedAuthController(services);
+  retainController();
   await controller.restoreAuthSession();
   await flushPromises();
   return controller;
