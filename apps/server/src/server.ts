@@ -52,6 +52,8 @@ export async function startServer(
   void Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]).then(async () => {
     await drainConnections(server);
     await reportQueue.stop();
+    // A handler outlives its connection when the client disconnects, and still needs the database.
+    await once(process, "beforeExit");
     await database.$client.end();
     logger.info("Server stopped");
   });

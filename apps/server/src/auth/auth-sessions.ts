@@ -1,6 +1,6 @@
 import { and, eq, not, type SQL } from "drizzle-orm";
 
-import type { Database } from "../db/database.ts";
+import type { Database, PooledDatabase } from "../db/database.ts";
 import { accounts } from "../db/schema/accounts.ts";
 import { users } from "../db/schema/auth.ts";
 import type { AppDependencies } from "../dependencies.ts";
@@ -52,7 +52,7 @@ export async function refreshAuthSession(
 }
 
 export async function setPassword(
-  database: Database,
+  database: PooledDatabase,
   { email, invitationCode, password }: SetPasswordRequest,
   now: Date,
 ): Promise<void> {

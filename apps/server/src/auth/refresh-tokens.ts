@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 
 import { and, eq, lte, ne, sql } from "drizzle-orm";
 
-import type { Database } from "../db/database.ts";
+import type { Database, PooledDatabase } from "../db/database.ts";
 import { refreshTokens, users } from "../db/schema/auth.ts";
 import { hashSecret } from "./secrets.ts";
 
@@ -30,7 +30,7 @@ export async function issueRefreshToken(
  * successor is used, so a lost response signs nobody out. Returns undefined for an invalid token.
  */
 export function rotateRefreshToken(
-  database: Database,
+  database: PooledDatabase,
   token: string,
   now: Date,
 ): Promise<{ userId: string; refreshToken: string } | undefined> {
@@ -54,7 +54,7 @@ export function rotateRefreshToken(
 }
 
 /** Revokes every token that descends from the same sign-in as `token`. */
-export async function revokeTokenFamily(database: Database, token: string): Promise<void> {
+export async function revokeTokenFamily(database: PooledDatabase, token: string): Promise<void> {
   await database.transaction(async (transaction) => {
     const stored = await lockRefreshToken(transaction, token);
     if (!stored) return;

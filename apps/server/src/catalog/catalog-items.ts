@@ -1,10 +1,10 @@
-import { eq, gt, or, sql } from "drizzle-orm";
+import { gt, or, sql } from "drizzle-orm";
 
-import type { Database } from "../db/database.ts";
+import type { Database, PooledDatabase } from "../db/database.ts";
 import { definePreparedQuery } from "../db/prepared-query.ts";
 import { catalogItems } from "../db/schema/catalog.ts";
 import { ApiError } from "../http/api-error.ts";
-import { buildPage } from "../http/pagination.ts";
+import { buildPage, type Page } from "../http/pagination.ts";
 import { normalizeBarcode } from "./barcodes.ts";
 import type { CatalogItem, CatalogPage } from "./schemas.ts";
 import { getCatalogVersion } from "./version.ts";
@@ -22,41 +22,57 @@ export const catalogItemColumns = {
   active: catalogItems.active,
 };
 
-const selectItemsByCode = definePreparedQuery("select_catalog_items_by_code", (database) =>
+const selectItemsByCodes = definePreparedQuery("select_catalog_items_by_codes", (database) =>
   database
     .select(catalogItemColumns)
     .from(catalogItems)
     .where(
       or(
-        eq(catalogItems.id, sql.placeholder("itemNumber")),
-        eq(catalogItems.barcode, sql.placeholder("barcode")),
-        eq(catalogItems.packBarcode, sql.placeholder("barcode")),
+        sql`${catalogItems.id} = any(${sql.placeholder("itemNumbers")})`,
+        sql`${catalogItems.barcode} = any(${sql.placeholder("barcodes")})`,
+        sql`${catalogItems.packBarcode} = any(${sql.placeholder("barcodes")})`,
       ),
     ),
 );
 
-export async function getCatalogItemByCode(database: Database, code: string): Promise<CatalogItem> {
-  const matches = await selectItemsByCode(database, {
-    itemNumber: code,
-    barcode: normalizeBarcode(code),
+/** Returns the items whose number, barcode or pack barcode is one of `codes`. */
+export function findCatalogItemsByCodes(
+  database: Database,
+  codes: string[],
+): Promise<CatalogItem[]> {
+  return selectItemsByCodes(database, {
+    itemNumbers: codes,
+    barcodes: codes.map(normalizeBarcode),
   });
+}
+
+export async function getCatalogItemByCode(database: Database, code: string): Promise<CatalogItem> {
+  const matches = await findCatalogItemsByCodes(database, [code]);
   // Shelf labels hold item numbers, so an item number wins over another item's equal barcode.
   const item = matches.find((match) => match.id === code) ?? matches[0];
   if (!item) throw new ApiError("not_found", "Item not in catalog");
   return item;
 }
 
-export function getCatalogPage(database: Database, cursor = ""): Promise<CatalogPage> {
+export async function listCatalogItems(
+  database: Database,
+  cursor: string,
+  pageSize: number,
+): Promise<Page<CatalogItem>> {
+  const rows = await database
+    .select(catalogItemColumns)
+    .from(catalogItems)
+    .where(gt(catalogItems.id, cursor))
+    .orderBy(catalogItems.id)
+    .limit(pageSize + 1);
+  return buildPage(rows, (item) => item.id, pageSize);
+}
+
+export function getCatalogPage(database: PooledDatabase, cursor = ""): Promise<CatalogPage> {
   return database.transaction(
     async (transaction) => {
       const { version } = await getCatalogVersion(transaction);
-      const rows = await transaction
-        .select(catalogItemColumns)
-        .from(catalogItems)
-        .where(gt(catalogItems.id, cursor))
-        .orderBy(catalogItems.id)
-        .limit(DOWNLOAD_PAGE_SIZE + 1);
-      return { version, ...buildPage(rows, (item) => item.id, DOWNLOAD_PAGE_SIZE) };
+      return { version, ...(await listCatalogItems(transaction, cursor, DOWNLOAD_PAGE_SIZE)) };
     },
     // One snapshot, so that `version` describes these items even while an import commits.
     { isolationLevel: "repeatable read", accessMode: "read only" },

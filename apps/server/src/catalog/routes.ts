@@ -15,7 +15,7 @@ import { getCatalogVersion } from "./version.ts";
 export const catalogRoutes = [
   defineRoute({
     operationId: "searchCatalog",
-    summary: "Search by word prefixes in any order; an exact item number comes first",
+    summary: "Search by word prefixes in any order; an exact item number or barcode comes first",
     method: "get",
     path: "/catalog",
     access: "user",

@@ -1,32 +1,70 @@
-import { and, eq, gt, ne, sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../db/database.ts";
+import { definePreparedQuery } from "../db/prepared-query.ts";
 import { catalogItems } from "../db/schema/catalog.ts";
 import { buildPage, type Page, PAGE_SIZE } from "../http/pagination.ts";
-import { catalogItemColumns } from "./catalog-items.ts";
+import { catalogItemColumns, findCatalogItemsByCodes, listCatalogItems } from "./catalog-items.ts";
 import type { CatalogItem } from "./schemas.ts";
+
+const MAX_SCANNED_ROW_COUNT = 5_000;
+
+const isAfterCursor = sql`id > ${sql.placeholder("cursor")}`;
+const isMatch = sql`search_vector @@ (select to_tsquery('simple', ${sql.placeholder("tsquery")}))
+  and id <> all(${sql.placeholder("excludedIds")})`;
+const rowLimit = sql.raw(String(PAGE_SIZE + 1));
+
+function defineSearchQuery(name: string, idQuery: SQL) {
+  return definePreparedQuery(name, (database) =>
+    database
+      .select(catalogItemColumns)
+      .from(catalogItems)
+      .where(sql`${catalogItems.id} = any(array(${idQuery}))`)
+      .orderBy(catalogItems.id),
+  );
+}
+
+const searchByScan = defineSearchQuery(
+  "search_catalog_by_scan",
+  sql`
+    select id from (
+      select id, search_vector from catalog_items where ${isAfterCursor}
+      order by id limit ${sql.raw(String(MAX_SCANNED_ROW_COUNT))}
+    ) as scanned
+    where ${isMatch} order by id limit ${rowLimit}`,
+);
+
+const searchByIndex = defineSearchQuery(
+  "search_catalog_by_index",
+  sql`
+    with matches as materialized (select id from catalog_items where ${isMatch})
+    select id from matches where ${isAfterCursor} order by id limit ${rowLimit}`,
+);
 
 export async function searchCatalog(
   database: Database,
   text: string,
   cursor = "",
 ): Promise<Page<CatalogItem>> {
-  const words = text.match(/[\p{L}\p{N}]+/gu) ?? [];
-  const tsquery = words.map((word) => `${word}:*`).join(" & ");
-  const exact = cursor
-    ? []
-    : await database.select(catalogItemColumns).from(catalogItems).where(eq(catalogItems.id, text));
-  const rows = await database
-    .select(catalogItemColumns)
-    .from(catalogItems)
-    .where(
-      and(
-        gt(catalogItems.id, cursor),
-        ne(catalogItems.id, text),
-        text ? sql`${catalogItems.searchVector} @@ to_tsquery('simple', ${tsquery})` : undefined,
-      ),
-    )
-    .orderBy(catalogItems.id)
-    .limit(PAGE_SIZE + 1);
-  return buildPage([...exact, ...rows], (item) => item.id);
+  if (text === "") return listCatalogItems(database, cursor, PAGE_SIZE);
+
+  const exactMatches = await findCatalogItemsByCodes(database, [text, text.toUpperCase()]);
+  const search = {
+    tsquery: buildPrefixQuery(text),
+    cursor,
+    excludedIds: exactMatches.map((item) => item.id),
+  };
+  // A common word fills a page within a short scan, and a rare one needs the text index. PostgreSQL
+  // cannot estimate which kind a prefix is, and its wrong choice scans the whole catalog.
+  const scanMatches = await searchByScan(database, search);
+  const wordMatches =
+    scanMatches.length > PAGE_SIZE ? scanMatches : await searchByIndex(database, search);
+  return buildPage(cursor ? wordMatches : [...exactMatches, ...wordMatches], (item) => item.id);
+}
+
+/** Splits text as the search_vector column does. Only letters and digits reach the query syntax. */
+function buildPrefixQuery(text: string): string {
+  const unaccentedText = text.normalize("NFD").replaceAll(/[\u0300-\u036f]/g, "");
+  const words = unaccentedText.match(/[\p{L}\p{N}]+/gu) ?? [];
+  return words.map((word) => `${word}:*`).join(" & ");
 }

@@ -1,6 +1,6 @@
 import { and, count, eq, max, not } from "drizzle-orm";
 
-import type { Database } from "../db/database.ts";
+import type { Database, PooledDatabase } from "../db/database.ts";
 import { getOnlyRow } from "../db/rows.ts";
 import { catalogItems } from "../db/schema/catalog.ts";
 import { closetItems, closets } from "../db/schema/closets.ts";
@@ -12,7 +12,7 @@ import { incrementItemsVersions } from "./items-version.ts";
 import type { ClosetItem, LinkItemRequest, ParLevels } from "./schemas.ts";
 
 export function linkItem(
-  database: Database,
+  database: PooledDatabase,
   accountId: string,
   closetId: string,
   request: LinkItemRequest,
@@ -42,7 +42,7 @@ export function linkItem(
 }
 
 export function updateParLevels(
-  database: Database,
+  database: PooledDatabase,
   accountId: string,
   closetItemId: string,
   parLevels: ParLevels,
@@ -54,7 +54,7 @@ export function updateParLevels(
 }
 
 export function unlinkItem(
-  database: Database,
+  database: PooledDatabase,
   accountId: string,
   closetItemId: string,
 ): Promise<void> {

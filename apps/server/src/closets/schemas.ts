@@ -98,6 +98,7 @@ export const linkItemRequestSchema = parLevelsSchema
   .safeExtend({ catalogItemId: itemNumberSchema })
   .meta({ id: "LinkItemRequest" });
 
+export type Closet = z.output<typeof closetSchema>;
 export type ClosetList = z.output<typeof closetListSchema>;
 export type ClosetItem = z.output<typeof closetItemSchema>;
 export type ClosetItemList = z.output<typeof closetItemListSchema>;

@@ -1,12 +1,12 @@
 import { and, eq, sql } from "drizzle-orm";
 
-import type { Database } from "../db/database.ts";
+import type { PooledDatabase } from "../db/database.ts";
 import { closetItems } from "../db/schema/closets.ts";
 import { getCloset } from "./closet-access.ts";
 import { incrementItemsVersions } from "./items-version.ts";
 
 export async function saveSequence(
-  database: Database,
+  database: PooledDatabase,
   accountId: string,
   closetId: string,
   requestedIds: string[],

@@ -33,19 +33,21 @@ export async function submitCount(
   request: SubmitCountRequest,
 ): Promise<{ result: SubmitCountResult; isDuplicate: boolean }> {
   const count = correctClockSkew(request, getCurrentTime());
-  const sessionKey = { sessionId: count.sessionId, accountId: user.accountId };
-  const [originalResult] = await selectOriginalResult(database, sessionKey);
-  if (originalResult) return { result: originalResult, isDuplicate: true };
+  try {
+    return await database.transaction(async (transaction) => {
+      const result = await storeCount(transaction, user, count);
+      await enqueueCountReport(transaction, count.sessionId);
+      return { result, isDuplicate: false };
+    });
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
 
-  const result = await database.transaction(async (transaction) => {
-    const storedResult = await storeCount(transaction, user, count);
-    if (storedResult) await enqueueCountReport(transaction, count.sessionId);
-    return storedResult;
-  });
-  if (result) return { result, isDuplicate: false };
-
-  // The id is taken, either by a concurrent upload of this count or by another account's count.
-  const [concurrentResult] = await selectOriginalResult(database, sessionKey);
-  if (concurrentResult) return { result: concurrentResult, isDuplicate: true };
-  throw new ApiError("conflict", "This count can't be saved. Reopen it and submit it again.");
+    // A duplicate overrides every refusal. Looking for it only now saves each new count a query.
+    const [result] = await selectOriginalResult(database, {
+      sessionId: count.sessionId,
+      accountId: user.accountId,
+    });
+    if (!result) throw error;
+    return { result, isDuplicate: true };
+  }
 }

@@ -1,14 +1,24 @@
-import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
-import type { PgDatabase } from "drizzle-orm/pg-core";
-import { Pool } from "pg";
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import type { PgTransactionConfig } from "drizzle-orm/pg-core";
+import { Pool, type PoolClient } from "pg";
 
 const CONNECTION_TIMEOUT_MS = 5_000;
-const CASING = "snake_case";
 
-/** The connection pool, or a transaction on it. */
-export type Database = PgDatabase<NodePgQueryResultHKT>;
+export const COLUMN_CASING = "snake_case";
 
-export type PooledDatabase = Database & { $client: Pool };
+/** The connection pool, or a transaction on one of its connections. */
+export type Database = Omit<NodePgDatabase, "transaction"> & { $client: Pool | PoolClient };
+
+export interface PooledDatabase extends Database {
+  $client: Pool;
+  transaction: <Result>(
+    action: (transaction: Database) => Promise<Result>,
+    config?: PgTransactionConfig,
+  ) => Promise<Result>;
+}
+
+/** Kept between transactions, so that a connection's prepared queries are too. */
+const databaseByClient = new WeakMap<PoolClient, NodePgDatabase & Database>();
 
 export function connectDatabase(
   databaseUrl: string,
@@ -17,21 +27,30 @@ export function connectDatabase(
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    allowExitOnIdle: true,
   });
   // A dropped connection emits "error" on its client, and on the pool too if it was idle. Either
   // event ends the process unless it has a listener. The pool replaces the connection by itself.
   pool.on("connect", (client) => client.on("error", onConnectionError));
   pool.on("error", () => {});
 
-  // Drizzle's own transaction() on a pool never releases a connection that is dropped during BEGIN,
-  // so repeated drops would exhaust the pool.
-  const runTransaction: Database["transaction"] = async (action, config) => {
+  const database: Database = drizzle({ client: pool, casing: COLUMN_CASING });
+  return Object.assign(database, { $client: pool, transaction: createTransactionRunner(pool) });
+}
+
+/**
+ * Replaces Drizzle's transaction() on a pool, which never releases a connection that is dropped
+ * during BEGIN, so that repeated drops exhaust the pool.
+ */
+function createTransactionRunner(pool: Pool): PooledDatabase["transaction"] {
+  return async (action, config) => {
     const client = await pool.connect();
+    const database = databaseByClient.get(client) ?? drizzle({ client, casing: COLUMN_CASING });
+    databaseByClient.set(client, database);
     try {
-      return await drizzle({ client, casing: CASING }).transaction(action, config);
+      return await database.transaction(() => action(database), config);
     } finally {
       client.release();
     }
   };
-  return Object.assign(drizzle({ client: pool, casing: CASING }), { transaction: runTransaction });
 }

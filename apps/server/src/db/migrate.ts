@@ -1,13 +1,11 @@
-import { fileURLToPath } from "node:url";
-
+import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 
 import { installReportQueue } from "../erp/report-queue.ts";
+import { MIGRATIONS_DIRECTORY } from "../paths.ts";
 import type { PooledDatabase } from "./database.ts";
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
-
 export async function migrateDatabase(database: PooledDatabase): Promise<void> {
-  await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  await migrate(drizzle(database.$client), { migrationsFolder: MIGRATIONS_DIRECTORY });
   await installReportQueue(database);
 }

@@ -1,4 +1,8 @@
-import type { Database } from "./database.ts";
+import { fillPlaceholders, type SQL } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
+import type { QueryResultRow } from "pg";
+
+import { COLUMN_CASING, type Database } from "./database.ts";
 
 interface PreparedQuery<Result> {
   execute(placeholderValues: Record<string, unknown>): Promise<Result>;
@@ -17,5 +21,15 @@ export function definePreparedQuery<Result>(
     const query = queries.get(database) ?? buildQuery(database).prepare(name);
     queries.set(database, query);
     return query.execute(placeholderValues);
+  };
+}
+
+/** As `definePreparedQuery`, for a statement written in SQL whose column aliases match `Row`. */
+export function definePreparedSql<Row extends QueryResultRow>(name: string, statement: SQL) {
+  const { sql: text, params } = new PgDialect({ casing: COLUMN_CASING }).sqlToQuery(statement);
+  return async (database: Database, placeholderValues: Record<string, unknown>): Promise<Row[]> => {
+    const values = fillPlaceholders(params, placeholderValues);
+    const { rows } = await database.$client.query<Row>({ name, text, values });
+    return rows;
   };
 }

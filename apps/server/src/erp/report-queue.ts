@@ -1,5 +1,4 @@
-import { sql } from "drizzle-orm";
-import { type ConstructorOptions, fromDrizzle, PgBoss } from "pg-boss";
+import { type ConstructorOptions, PgBoss } from "pg-boss";
 
 import type { Database, PooledDatabase } from "../db/database.ts";
 
@@ -62,5 +61,11 @@ export async function enqueueCountReport(
   sessionId: string,
 ): Promise<void> {
   const job: ReportJob = { sessionId };
-  await queue.send(REPORT_QUEUE, job, { db: fromDrizzle(transaction, sql) });
+  await queue.send(REPORT_QUEUE, job, {
+    db: {
+      // Named, so that PostgreSQL plans pg-boss's insert once per connection, not once per count.
+      executeSql: (text, values) =>
+        transaction.$client.query({ name: "insert_report_job", text, values }),
+    },
+  });
 }

@@ -12,6 +12,12 @@ import {
 
 const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
 
+const compactItemNumber = sql`regexp_replace(id, '[^[:alnum:]]', '', 'g')`;
+const searchText = sql`id || ' ' || ${compactItemNumber} || ' ' || description`;
+const unaccentedText = sql`regexp_replace(normalize(${searchText}, nfd), '[\\u0300-\\u036f]', '', 'g')`;
+// Punctuation becomes spaces because PostgreSQL would index "gauze/sponge" as one file path.
+const searchWords = sql`regexp_replace(${unaccentedText}, '[^[:alnum:]]+', ' ', 'g')`;
+
 export const catalogItems = pgTable(
   "catalog_items",
   {
@@ -25,10 +31,7 @@ export const catalogItems = pgTable(
     packBarcode: text(),
     unitPrice: numeric(),
     active: boolean().notNull().default(true),
-    // Punctuation becomes spaces because PostgreSQL would index "gauze/sponge" as one file path.
-    searchVector: tsvector().generatedAlwaysAs(
-      sql`to_tsvector('simple', regexp_replace(id || ' ' || description, '[^[:alnum:]]+', ' ', 'g'))`,
-    ),
+    searchVector: tsvector().generatedAlwaysAs(sql`to_tsvector('simple', ${searchWords})`),
   },
   (table) => [
     index("catalog_items_barcode_index")
