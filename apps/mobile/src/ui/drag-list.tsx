@@ -3,7 +3,7 @@ import type { FlatList } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList, { type ReorderableListProps } from "react-native-reorderable-list";
 
-import { DRAG_HANDLE_WIDTH } from "./draggable-row";
+import { touchTargets } from "@/theme/tokens";
 
 const DRAGGED_CELL_STYLE = { opacity: 1 };
 
@@ -13,7 +13,7 @@ interface DragListProps<Item> extends ReorderableListProps<Item> {
 
 /** Limited to the column of handles, so that a pan anywhere else scrolls the list. */
 function createHandleGesture() {
-  const gesture = Gesture.Pan().hitSlop({ left: 0, width: DRAG_HANDLE_WIDTH });
+  const gesture = Gesture.Pan().hitSlop({ left: 0, width: touchTargets.minimum });
   // The list calls the builder API, but its prop names the type that gesture-handler 3 redefined.
   return gesture as unknown as ReorderableListProps<unknown>["panGesture"];
 }

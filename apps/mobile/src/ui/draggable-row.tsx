@@ -13,7 +13,8 @@ import { FLOATING_SHADOW, spacing, touchTargets } from "@/theme/tokens";
 
 import { Icon } from "./icon";
 
-export const DRAG_HANDLE_WIDTH = touchTargets.minimum;
+/** The space that the handle takes from its row. Its touch target extends over the text. */
+export const DRAG_HANDLE_WIDTH = 36;
 
 const MOVE_ACTIONS = [
   { name: "moveUp", label: "Move up" },
@@ -84,8 +85,10 @@ const styles = StyleSheet.create({
   dragging: { boxShadow: FLOATING_SHADOW },
   handle: {
     alignSelf: "stretch",
-    width: DRAG_HANDLE_WIDTH,
-    alignItems: "center",
+    zIndex: 1,
+    width: touchTargets.minimum,
     justifyContent: "center",
+    marginRight: DRAG_HANDLE_WIDTH - touchTargets.minimum,
+    paddingLeft: spacing.sm,
   },
 });

@@ -37,7 +37,12 @@ export function Notice({
   const { foreground, background } = tones[tone];
 
   const action = actionLabel !== undefined && (
-    <Text size="label" font="medium" color={foreground} style={styles.action}>
+    <Text
+      size="label"
+      font="medium"
+      color={foreground}
+      style={[styles.action, { borderColor: colors[foreground] }]}
+    >
       {actionLabel}
     </Text>
   );
@@ -87,5 +92,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   body: { flex: 1 },
-  action: { textDecorationLine: "underline" },
+  action: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.sm,
+  },
 });

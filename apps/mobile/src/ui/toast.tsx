@@ -12,10 +12,13 @@ import { Text } from "./text";
 
 const VISIBLE_DURATION_MS = 4_000;
 const VISIBLE_DURATION_WITH_ACTION_MS = 7_000;
+const BOTTOM_BAR_CLEARANCE = 96;
 
 interface ToastContent {
   icon: IconName;
   message: string;
+  /** `top` keeps a toast off the keypad. */
+  position?: "top" | "bottom";
   action?: { label: string; onPress: () => void };
 }
 
@@ -24,15 +27,20 @@ export function showToast(content: ToastContent) {
   Toast.show({
     type: "message",
     props: content,
+    position: content.position ?? "bottom",
     visibilityTime: content.action ? VISIBLE_DURATION_WITH_ACTION_MS : VISIBLE_DURATION_MS,
   });
+}
+
+export function hideToast() {
+  Toast.hide();
 }
 
 function ToastCard({ icon, message, action }: ToastContent) {
   const colors = useColors();
 
   function handleActionPress() {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 
@@ -54,10 +62,16 @@ const TOAST_TYPES = {
     isVisible && <ToastCard {...props} />,
 };
 
-/** Toasts appear below the header, where they cover neither its buttons nor the keypad. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast type="message" config={TOAST_TYPES} topOffset={insets.top + touchTargets.large} />;
+  return (
+    <Toast
+      type="message"
+      config={TOAST_TYPES}
+      topOffset={insets.top + touchTargets.large}
+      bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

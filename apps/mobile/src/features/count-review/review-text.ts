@@ -41,6 +41,6 @@ export function describeResult(
     const message = "Saved on this phone. You don't need to wait.";
     return { icon: "upload", tone: "info", title: "Uploading", message };
   }
-  const message = `Saved on this phone. ${uploadDelay ?? "We'll keep trying to upload it."}`;
+  const message = `${uploadDelay ?? "We'll keep trying to upload this count."} Until then, it's safe on this phone.`;
   return { icon: "upload", tone: "accent", title: "Queued", message };
 }

@@ -37,7 +37,7 @@ export function CountOverlay({ rows, closets }: { rows: CountRow[]; closets: Clo
 
     if (!isListed && isAdmin && item.active) {
       const action = { label: "Link to closet", onPress: () => setItemToLink(item) };
-      showToast({ icon: "add", message: "Added to this count", action });
+      showToast({ icon: "add", message: "Added to this count", position: "top", action });
     }
   }
 

@@ -1,5 +1,5 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useEffect } from "react";
 
 import { useClosets } from "@/data/closets/hooks";
@@ -8,7 +8,7 @@ import { Button } from "@/ui/button";
 import { KeyboardArea } from "@/ui/keyboard-area";
 import { Screen } from "@/ui/screen";
 import { navigateBack, ScreenHeader } from "@/ui/screen-header";
-import { showToast } from "@/ui/toast";
+import { hideToast, showToast } from "@/ui/toast";
 
 import { useCountContext, useCountView } from "./count-context";
 import { CountFilters } from "./count-filters";
@@ -37,8 +37,13 @@ export function CountScreen() {
   const openReview = () => router.navigate(`/counts/${sessionId}/review`);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
+  // Undo and "Link to closet" apply to this screen only.
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? hideToast : undefined), [isFocused]);
+
   useEffect(() => {
-    if (alreadyCountedMessage) showToast({ icon: "alert", message: alreadyCountedMessage });
+    if (alreadyCountedMessage)
+      showToast({ icon: "alert", message: alreadyCountedMessage, position: "top" });
   }, [alreadyCountedMessage]);
 
   return (

@@ -23,6 +23,7 @@ export function useMoveItem() {
       showToast({
         icon: "sequence",
         message: `Moved ${movedItem.catalogItem.description}`,
+        position: "top",
         action: { label: "Undo", onPress: undoMove },
       });
     saveSequence(closetId, reorderItems(previousIds, from, targetIndex)).then(

@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Scan } from "@/domain/barcode/barcode-format";
 import { useServices } from "@/services/services";
@@ -42,7 +42,7 @@ export function ScannerView({
 }: ScannerViewProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const aimingFrame = getAimingFrame(target, useSafeAreaFrame());
+  const aimingFrame = getAimingFrame(target, useWindowDimensions());
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const { Viewfinder } = useServices().scanner;
