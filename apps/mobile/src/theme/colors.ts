@@ -5,6 +5,7 @@ const fixedColors = {
   onAccent: "#1B1B1A",
   camera: "#121211",
   onCamera: "#FFFFFF",
+  cameraScrim: "rgba(0, 0, 0, 0.35)",
   scrim: "rgba(0, 0, 0, 0.55)",
   transparent: "transparent",
 };

@@ -13,11 +13,16 @@ export interface ChipProps {
   icon?: IconName;
 }
 
-export function Chip({ label, tone, icon }: ChipProps) {
+export function Chip({
+  label,
+  tone,
+  icon,
+  isBelowText = false,
+}: ChipProps & { isBelowText?: boolean }) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isBelowText && styles.belowText]}>
       <View style={[styles.chip, { backgroundColor: colors[background] }]}>
         {icon && <Icon name={icon} size={16} color={foreground} />}
         <Text size="caption" font="medium" color={foreground} style={styles.label}>
@@ -31,6 +36,7 @@ export function Chip({ label, tone, icon }: ChipProps) {
 const styles = StyleSheet.create({
   // A row container keeps the chip at its content width inside a column.
   container: { flexDirection: "row", maxWidth: "100%" },
+  belowText: { marginTop: spacing.xs },
   chip: {
     flexShrink: 1,
     flexDirection: "row",

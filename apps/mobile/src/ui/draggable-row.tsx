@@ -51,7 +51,10 @@ export function DraggableRow({
     <View
       style={[
         styles.row,
-        { backgroundColor: colors[background], borderColor: colors.border },
+        {
+          backgroundColor: colors[isDragging ? "accentSurface" : background],
+          borderColor: colors.border,
+        },
         !onMove && styles.withoutHandle,
         isDragging && styles.dragging,
         style,

@@ -38,7 +38,7 @@ export function formatTime(timestamp: string, { timeZone }: Calendar): string {
   });
 }
 
-export function isToday(timestamp: string, { today, timeZone }: Calendar): boolean {
+function isToday(timestamp: string, { today, timeZone }: Calendar): boolean {
   return toCalendarDate(timestamp, timeZone) === today;
 }
 

@@ -4,6 +4,7 @@ import { showToast } from "@/ui/toast";
 export function showStorageError() {
   showToast({
     icon: "error",
+    position: "top",
     message: "Couldn't save on this phone. Free up space and try again.",
   });
 }

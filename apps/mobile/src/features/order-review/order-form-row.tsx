@@ -65,7 +65,12 @@ export function OrderFormRow({ line, openOrderedItem, calendar, onChange }: Orde
         </Text>
       </SplitRow>
       {openOrderedItem && (
-        <Chip tone="warning" icon="clock" label={describeOpenOrder(openOrderedItem, calendar)} />
+        <Chip
+          tone="warning"
+          icon="clock"
+          isBelowText
+          label={describeOpenOrder(openOrderedItem, calendar)}
+        />
       )}
     </ListRow>
   );

@@ -15,6 +15,14 @@ interface RepeatOrder {
   input: OrderInput;
 }
 
+const MAX_NAMED_ITEMS = 5;
+
+function formatItemList(descriptions: string[]): string {
+  const omittedCount = descriptions.length - MAX_NAMED_ITEMS;
+  const names = descriptions.slice(0, MAX_NAMED_ITEMS).join("\n");
+  return omittedCount > 0 ? `${names}\nand ${omittedCount} more` : names;
+}
+
 export function useOrderSubmission(closet: Closet, onPlaced: (order: Order) => void) {
   const placeOrder = usePlaceOrder();
   const orderedItemsQuery = useOrderedItems(closet.id);
@@ -60,7 +68,7 @@ export function useOrderSubmission(closet: Closet, onPlaced: (order: Order) => v
     );
     setRepeatOrder({
       title: `${formatCount(repeatedLines.length, "item")} already on order`,
-      message: repeatedLines.map((line) => line.description).join("\n"),
+      message: formatItemList(repeatedLines.map((line) => line.description)),
       input: { ...input, allowAdditionalOrder },
     });
   }

@@ -52,8 +52,12 @@ export function ItemHistory({ closet, item, form }: ItemHistoryProps) {
           icon={isApplied ? "check" : "idea"}
           title={formatRecommendation(recommendation)}
           message={explainRecommendation(recommendation)}
-          actionLabel={isApplied ? "In use" : "Use"}
-          onPress={() => form.editLevels({ par: recommendation.par, max: recommendation.max })}
+          actionLabel={isApplied ? undefined : "Use"}
+          onPress={
+            isApplied
+              ? undefined
+              : () => form.editLevels({ par: recommendation.par, max: recommendation.max })
+          }
         />
       )}
     </>

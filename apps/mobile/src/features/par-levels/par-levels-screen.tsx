@@ -38,7 +38,9 @@ function ParLevelsRow({
     >
       <Text>{description}</Text>
       <ItemCaption itemNumber={id} details={[formatParLevels(item)]} />
-      {suggestion !== undefined && <Chip label={suggestion} tone="accent" icon="idea" />}
+      {suggestion !== undefined && (
+        <Chip label={suggestion} tone="accent" icon="idea" isBelowText />
+      )}
     </ListRow>
   );
 }

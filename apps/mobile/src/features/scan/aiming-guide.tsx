@@ -13,7 +13,7 @@ export function AimingGuide({ frame, hint }: { frame: AimingFrame; hint: string 
   const { x, y, width, height } = frame;
   const frameColors = {
     borderColor: colors.accent,
-    boxShadow: `0 0 0 ${SCRIM_SPREAD}px ${colors.scrim}`,
+    boxShadow: `0 0 0 ${SCRIM_SPREAD}px ${colors.cameraScrim}`,
   };
 
   return (
