@@ -14,6 +14,7 @@ import { createDevDatabaseIfMissing, DEV_DATABASE_URL } from "./databases.ts";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "./demo/logins.ts";
 import { seedDemoData } from "./demo/seed-demo-data.ts";
 import { createFakeSupplier } from "./supplier/fake-supplier.ts";
+import { loadPendingOrders } from "./supplier/pending-orders.ts";
 
 const PORT = Number(process.env.PORT || 4000);
 const SUPPLIER_PORT = PORT + 1;
@@ -48,11 +49,10 @@ async function prepareDatabase(): Promise<void> {
 }
 
 async function startFakeSupplier(supplierIdentity: string): Promise<void> {
-  const supplier = createFakeSupplier({
-    url: `${API_URL}/cxml`,
-    sharedSecret: SHARED_SECRET,
-    supplierIdentity,
-  });
+  const supplier = createFakeSupplier(
+    { url: `${API_URL}/cxml`, sharedSecret: SHARED_SECRET, supplierIdentity },
+    await loadPendingOrders(DEV_DATABASE_URL),
+  );
   // Unreferenced, so that the process exits once the API server has stopped.
   await once(supplier.listen(SUPPLIER_PORT, "127.0.0.1").unref(), "listening");
 }

@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 import express, { type Express } from "express";
 
 import type { CxmlEndpoint } from "../../src/cxml/client.ts";
+import type { StorefrontOrder } from "../../src/orders/storefront.ts";
 import { createFakeErp } from "./fake-erp.ts";
 import { createFakeStorefront } from "./fake-storefront.ts";
 import { renderPage } from "./page.ts";
@@ -16,8 +17,11 @@ const ASSET_FILES = {
 };
 
 /** Takes orders at /storefront and count reports at /erp, and shows both at /. */
-export function createFakeSupplier(confirmationEndpoint: CxmlEndpoint): Express {
-  const storefront = createFakeStorefront(confirmationEndpoint);
+export function createFakeSupplier(
+  confirmationEndpoint: CxmlEndpoint,
+  pendingOrders: StorefrontOrder[] = [],
+): Express {
+  const storefront = createFakeStorefront(confirmationEndpoint, pendingOrders);
   const erp = createFakeErp(confirmationEndpoint.sharedSecret);
 
   const app = express();

@@ -24,7 +24,7 @@ function renderActions(order: ReceivedOrder): string {
 
 function renderOrder(order: ReceivedOrder): string {
   const details = [order.reference, order.accountName, order.buyerName];
-  if (order.purchaseOrderNumber) details.push(`PO ${order.purchaseOrderNumber}`);
+  if (order.purchaseOrderNumber) details.push(`Purchase order ${order.purchaseOrderNumber}`);
   return `<article>
     <header>
       <div><h3>${escapeHtml(order.closetName)}</h3><p>${escapeHtml(details.join(" · "))}</p></div>

@@ -32,11 +32,12 @@ const statusAttributesSchema = z.object({
   text: z.string().default(""),
 });
 
-function parseStatus(body: Buffer, contentType: string): CxmlReply["status"] {
+function parseStatus(body: Buffer, contentType: string, sharedSecret: string): CxmlReply["status"] {
   try {
     const element = getElement(parseDocument(body, contentType), "Response/Status");
     const { code, text } = parseAttributes(element, statusAttributesSchema);
-    return { code, message: element.text.trim() || text };
+    // The message is logged and shown to admins, and a receiver's error can quote the request.
+    return { code, message: (element.text.trim() || text).replaceAll(sharedSecret, "[redacted]") };
   } catch (error) {
     if (error instanceof InvalidDocumentError) return null;
     throw error;
@@ -45,7 +46,7 @@ function parseStatus(body: Buffer, contentType: string): CxmlReply["status"] {
 
 /** Resolves whatever the HTTP status, and rejects with a NetworkError when no reply arrives. */
 export async function postDocument(
-  { url, timeoutMs = DEFAULT_TIMEOUT_MS }: Pick<CxmlEndpoint, "url" | "timeoutMs">,
+  { url, sharedSecret, timeoutMs = DEFAULT_TIMEOUT_MS }: CxmlEndpoint,
   document: string,
 ): Promise<CxmlReply> {
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
@@ -63,7 +64,7 @@ export async function postDocument(
     return {
       httpStatus: response.status,
       hasBody: response.data.length > 0,
-      status: parseStatus(response.data, String(response.headers["content-type"])),
+      status: parseStatus(response.data, String(response.headers["content-type"]), sharedSecret),
     };
   } catch (error) {
     if (!axios.isAxiosError(error)) throw error;

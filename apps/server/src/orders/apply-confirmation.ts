@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import { eq, inArray } from "drizzle-orm";
 import { z } from "zod";
 
-import type { Database } from "../db/database.ts";
+import type { Database, PooledDatabase } from "../db/database.ts";
 import { orderLines, orders } from "../db/schema/orders.ts";
 import { ApiError } from "../http/api-error.ts";
 import { type Confirmation, resolveConfirmations } from "./confirmation.ts";
@@ -32,7 +32,7 @@ function assertKnownLines(confirmation: Confirmation, lineCount: number): void {
 }
 
 export function applyConfirmation(
-  database: Database,
+  database: PooledDatabase,
   orderId: string,
   confirmation: Confirmation,
   now: Date,

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { getOnlyRow } from "../../src/db/rows.ts";
 import { orders } from "../../src/db/schema/orders.ts";
-import { buildResponse } from "../support/cxml-documents.ts";
+import { buildResponse, SHARED_SECRET } from "../support/cxml-documents.ts";
 import { type Responder, respondWithStatus, startCxmlReceiver } from "../support/cxml-receiver.ts";
 import { setUpTestDatabase } from "../support/database.ts";
 import { buildOrderRequest, confirmOrder, setUpOrdering } from "../support/order-builders.ts";
@@ -29,6 +29,12 @@ test.each([200, 400, 500])(
     expect(order).toMatchObject({ status: "failed", statusReason: "Account is on credit hold" });
   },
 );
+
+test("a reason that quotes the shared secret is redacted", async () => {
+  const order = await placeOrder(respondWithStatus(401, `Unknown credential ${SHARED_SECRET}`));
+
+  expect(order.statusReason).toBe("Unknown credential [redacted]");
+});
 
 test("a refused connection fails the order", async () => {
   const { client, closet, receiver } = await setUpOrdering(database);

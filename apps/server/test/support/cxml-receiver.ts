@@ -6,6 +6,7 @@ import { buffer } from "node:stream/consumers";
 import type { XmlElement } from "@rgrove/parse-xml";
 import { onTestFinished } from "vitest";
 
+import type { CxmlEndpoint } from "../../src/cxml/client.ts";
 import { parseDocument } from "../../src/cxml/xml-reader.ts";
 import { buildResponse, SHARED_SECRET } from "./cxml-documents.ts";
 
@@ -24,7 +25,7 @@ export async function startHttpServer(listener?: RequestListener) {
   return { server, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, close };
 }
 
-export function buildEndpoint(url: string) {
+export function buildEndpoint(url: string): CxmlEndpoint {
   return { url, sharedSecret: SHARED_SECRET, supplierIdentity: "acme-supply" };
 }
 
@@ -42,4 +43,8 @@ export async function startCxmlReceiver(respond: Responder = respondWithStatus(2
     );
   });
   return { endpoint: buildEndpoint(url), documents, close };
+}
+
+export function buildStorefrontSettings({ url, sharedSecret }: CxmlEndpoint) {
+  return { STOREFRONT_URL: url, STOREFRONT_SHARED_SECRET: sharedSecret };
 }
