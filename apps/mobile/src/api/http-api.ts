@@ -82,6 +82,8 @@ export function createHttpApi(baseUrl: string, context?: ApiContext): Api {
     listItemHistory: (closetId) => getItems(`/closets/${closetId}/item-history`),
 
     async findCatalogItem(code) {
+      // URL parsers remove these two path segments, even when they are percent-encoded.
+      if (code === "." || code === "..") return null;
       try {
         const path = `/catalog/barcode/${encodeURIComponent(code)}`;
         return readBody(await client.get<CatalogItem>(path), "id");

@@ -65,3 +65,9 @@ test("resolves to null for a barcode that the server does not know", async () =>
 
   await expect(api.findCatalogItem("050000463916")).resolves.toBeNull();
 });
+
+test("finds no item for a code that is a relative path segment", async () => {
+  const { api } = await setUpApi((_, response) => sendJson(response, 200, { items: [] }));
+
+  await expect(api.findCatalogItem("..")).resolves.toBeNull();
+});

@@ -1,5 +1,4 @@
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 
 import { useUserScope } from "@/data/auth/hooks";
 import {
@@ -9,12 +8,9 @@ import {
 } from "@/data/connection/connection-store";
 import { useWifiOnly } from "@/data/settings/hooks";
 
-/** `isOffline` is true without a network, and when the last request did not reach the server. */
-export function useConnection(): { isOffline: boolean; isWifi: boolean } {
-  return useStore(
-    useUserScope().connection.store,
-    useShallow((state) => ({ isOffline: isOffline(state), isWifi: state.networkType === "wifi" })),
-  );
+/** True without a network, and when the last request did not reach the server. */
+export function useIsOffline(): boolean {
+  return useStore(useUserScope().connection.store, isOffline);
 }
 
 export function useTransferBlocker(): TransferBlocker | null {

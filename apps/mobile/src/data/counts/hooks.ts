@@ -5,7 +5,6 @@ import { useUserScope } from "@/data/auth/hooks";
 import type { CountActions } from "@/data/counts/count-actions";
 import {
   type CountState,
-  findDraft,
   findSession,
   getSaveStatus,
   type SaveStatus,
@@ -17,21 +16,11 @@ function useCountState<Selection>(select: (state: CountState) => Selection): Sel
   return useStore(useUserScope().counts.store, select);
 }
 
-/** Re-renders only when the result of `select` changes, by shallow comparison. */
+/** `sessions` is oldest first. Re-renders only when the result of `select` changes, by shallow comparison. */
 export function useCountSelector<Selection>(
   select: (sessions: CountSession[]) => Selection,
 ): Selection {
   return useCountState(useShallow((state) => select(state.sessions)));
-}
-
-/** Returns the user's sessions, oldest first. Re-renders on every edit of any draft. */
-export function useCountSessions(): CountSession[] {
-  return useCountState((state) => state.sessions);
-}
-
-/** Re-renders on every edit of the draft. */
-export function useDraft(closetId: string): CountSession | null {
-  return useCountState((state) => findDraft(state, closetId));
 }
 
 /** Re-renders on every edit of the session. */

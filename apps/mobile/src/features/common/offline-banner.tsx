@@ -1,9 +1,9 @@
-import { useConnection } from "@/data/connection/hooks";
+import { useIsOffline } from "@/data/connection/hooks";
 import { Notice } from "@/ui/notice";
 
 import { joinDetails } from "./join-details";
 
 export function OfflineBanner({ detail = "Showing saved data" }: { detail?: string }) {
-  const { isOffline } = useConnection();
+  const isOffline = useIsOffline();
   return isOffline && <Notice icon="offline" title={joinDetails("Offline", detail)} />;
 }

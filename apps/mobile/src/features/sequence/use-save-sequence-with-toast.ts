@@ -1,12 +1,12 @@
 import { useSaveSequence } from "@/data/closets/hooks";
-import { useConnection, useTransferBlocker } from "@/data/connection/hooks";
+import { useIsOffline, useTransferBlocker } from "@/data/connection/hooks";
 import { showStorageError } from "@/features/common/storage-error";
 import { showToast } from "@/ui/toast";
 
 /** The returned function reports the outcome in a toast, and resolves to whether it saved. */
 export function useSaveSequenceWithToast(closetId: string) {
   const saveSequence = useSaveSequence();
-  const { isOffline } = useConnection();
+  const isOffline = useIsOffline();
   const transferBlocker = useTransferBlocker();
   const message =
     isOffline || transferBlocker

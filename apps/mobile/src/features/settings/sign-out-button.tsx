@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useAuthActions } from "@/data/auth/hooks";
-import { useConnection } from "@/data/connection/hooks";
+import { useIsOffline } from "@/data/connection/hooks";
 import { formatCount } from "@/features/common/format-number";
 import { useQueueCounts } from "@/features/sync/use-queue-counts";
 import { Button } from "@/ui/button";
@@ -23,7 +23,7 @@ function getSignOutWarning(unsentCount: number, isOffline: boolean) {
 
 export function SignOutButton() {
   const { signOut } = useAuthActions();
-  const { isOffline } = useConnection();
+  const isOffline = useIsOffline();
   const { draftCount, pendingCount, failedCount } = useQueueCounts();
   const [isConfirming, setIsConfirming] = useState(false);
   const warning = getSignOutWarning(draftCount + pendingCount + failedCount, isOffline);

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import { useConnection } from "@/data/connection/hooks";
+import { useIsOffline } from "@/data/connection/hooks";
 import { useUploadStatus } from "@/data/uploads/hooks";
 import { Notice } from "@/ui/notice";
 
@@ -8,7 +8,7 @@ import { describeBanner } from "./sync-text";
 import { useQueueCounts } from "./use-queue-counts";
 
 export function SyncBanner() {
-  const { isOffline } = useConnection();
+  const isOffline = useIsOffline();
   const uploadStatus = useUploadStatus();
   const { pendingCount, failedCount } = useQueueCounts();
   const banner = describeBanner({ isOffline, uploadStatus, pendingCount, failedCount });
