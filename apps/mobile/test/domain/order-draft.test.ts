@@ -1,7 +1,9 @@
 import {
   calculateOrderTotal,
+  createDraftFromOrder,
   createOrderDraft,
   findOpenOrderedItem,
+  hasCountWithoutOrder,
   needsOrdering,
 } from "@/domain/order-draft";
 
@@ -9,7 +11,9 @@ import {
   buildCatalogItem,
   buildCloset,
   buildClosetItem,
+  buildOrder,
   buildOrderedItem,
+  buildOrderLine,
 } from "../support/builders";
 
 const MONDAY = "2027-01-11T15:00:00Z";
@@ -96,6 +100,53 @@ describe("createOrderDraft", () => {
     const item = buildClosetItem({ catalogItem, par: 10, lastQuantity: 11 });
 
     expect(createOrderDraft(buildCloset(), [item], []).discontinuedItems).toEqual([]);
+  });
+});
+
+describe("createDraftFromOrder", () => {
+  const order = buildOrder({
+    sessionId: "session-7",
+    lines: [buildOrderLine({ catalogItemId: "GLV-2041", quantity: 18, packSize: 6 })],
+  });
+
+  test("keeps the order's count and quantities instead of suggesting new ones", () => {
+    expect(createDraftFromOrder(order, [itemLowOnTuesday])).toMatchObject({
+      sessionId: "session-7",
+      lines: [{ quantity: 18, onHandQuantity: 4 }],
+    });
+  });
+
+  test("rounds up to the item's current pack size", () => {
+    const { lines } = createDraftFromOrder(order, [buildClosetItem({ packSize: 10 })]);
+
+    expect(lines).toMatchObject([{ quantity: 20 }]);
+  });
+
+  test("keeps an item that is not linked to the closet", () => {
+    const { lines } = createDraftFromOrder(order, []);
+
+    expect(lines).toMatchObject([
+      { catalogItem: { id: "GLV-2041", packSize: 6 }, quantity: 18, onHandQuantity: null },
+    ]);
+  });
+
+  test("leaves out an item that has been discontinued since", () => {
+    const catalogItem = buildCatalogItem({ id: "GLV-2041", active: false });
+
+    const draft = createDraftFromOrder(order, [buildClosetItem({ catalogItem })]);
+
+    expect(draft).toMatchObject({ lines: [], discontinuedItems: [catalogItem] });
+  });
+});
+
+describe("hasCountWithoutOrder", () => {
+  test.each([
+    ["never counted", null, null, false],
+    ["counted and never ordered", TUESDAY, null, true],
+    ["ordered before its latest count", TUESDAY, MONDAY, true],
+    ["ordered after its latest count", TUESDAY, WEDNESDAY, false],
+  ])("decides for a closet that was %s", (_, lastCountedAt, lastOrderedAt, expected) => {
+    expect(hasCountWithoutOrder(buildCloset({ lastCountedAt, lastOrderedAt }))).toBe(expected);
   });
 });
 

@@ -2,7 +2,8 @@ import { useAuthActions, useAuthState, useCurrentUser } from "@/data/auth/hooks"
 import { useClosets } from "@/data/closets/hooks";
 
 import { COUNTER } from "../../fakes/server/fake-database";
-import { actAndFlush, renderDataHook } from "../render-data-hook";
+import { actAndFlush } from "../../support/act-and-flush";
+import { renderDataHook } from "../render-data-hook";
 import { createTestServices } from "../test-app";
 
 async function signOutUnderMountedScreen() {

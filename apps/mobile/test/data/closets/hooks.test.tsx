@@ -10,8 +10,9 @@ import {
 } from "@/data/closets/hooks";
 import { useCountActions } from "@/data/counts/hooks";
 
+import { actAndFlush } from "../../support/act-and-flush";
 import { buildClosetItem } from "../../support/builders";
-import { actAndFlush, renderDataHook } from "../render-data-hook";
+import { renderDataHook } from "../render-data-hook";
 import { CLOSET, CLOSET_ITEMS, createTestServices, GAUZE, GLOVES } from "../test-app";
 
 describe("reading", () => {

@@ -1,7 +1,8 @@
 import { NetworkError } from "@/api/errors";
 import { useIsOffline } from "@/data/connection/hooks";
 
-import { actAndFlush, renderDataHook } from "../render-data-hook";
+import { actAndFlush } from "../../support/act-and-flush";
+import { renderDataHook } from "../render-data-hook";
 import { createTestServices } from "../test-app";
 
 test.each([

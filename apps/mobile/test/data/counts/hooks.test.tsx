@@ -1,6 +1,7 @@
 import { useCountActions, useCountSelector, useLineQuantity } from "@/data/counts/hooks";
 
-import { actAndFlush, renderDataHook } from "../render-data-hook";
+import { actAndFlush } from "../../support/act-and-flush";
+import { renderDataHook } from "../render-data-hook";
 import { CLOSET, createTestServices, GAUZE, GLOVES } from "../test-app";
 
 async function renderGlovesRow() {

@@ -1,7 +1,8 @@
 import { useOrderedItems, useOrders, usePlaceOrder } from "@/data/orders/hooks";
 
+import { actAndFlush } from "../../support/act-and-flush";
 import { buildOrder } from "../../support/builders";
-import { actAndFlush, renderDataHook } from "../render-data-hook";
+import { renderDataHook } from "../render-data-hook";
 import { CLOSET, createTestServices, GLOVES } from "../test-app";
 
 function useOrderIds() {

@@ -3,7 +3,8 @@ import { useCountActions } from "@/data/counts/hooks";
 import { type UploadStatus, useUploadStatus } from "@/data/uploads/hooks";
 
 import type { FakeServices } from "../../fakes/fake-services";
-import { actAndFlush, renderDataHook } from "../render-data-hook";
+import { actAndFlush } from "../../support/act-and-flush";
+import { renderDataHook } from "../render-data-hook";
 import { CLOSET, CLOSET_ITEMS, createTestServices, GLOVES } from "../test-app";
 
 test.each<[UploadStatus, string, (phone: FakeServices) => void]>([
