@@ -11,8 +11,8 @@ const PLAIN_TEXT_PATTERN = /^[!-~]+(?: [!-~]+)*$/;
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NAME\?|[A-Z/0]+!|##+)$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 
-/** C1 controls and the replacement character come from decoding with the wrong encoding. */
-const UNREADABLE_CHARACTER_PATTERN = /[\u0080-\u009F\uFFFD]/;
+/** C1 controls, the replacement character and text such as "Ìàðëÿ" come from a wrong encoding. */
+const UNREADABLE_TEXT_PATTERN = /[\u0080-\u009F\uFFFD]|[\u00A1-\u00FF]{5}/;
 
 /** Returns the cell without its spacing and escaping, or null if it is blank. */
 export function cleanCell(cell: Cell): Cell | null {
@@ -21,7 +21,7 @@ export function cleanCell(cell: Cell): Cell | null {
 }
 
 function normalizeText(text: string): string {
-  if (PLAIN_TEXT_PATTERN.test(text) || UNREADABLE_CHARACTER_PATTERN.test(text)) return text;
+  if (PLAIN_TEXT_PATTERN.test(text) || UNREADABLE_TEXT_PATTERN.test(text)) return text;
   return text
     .toWellFormed()
     .normalize("NFC")
@@ -42,8 +42,8 @@ export function createTextCell(maxLength = 200) {
       .max(maxLength, `is longer than ${maxLength} characters`)
       .refine((text) => !SPREADSHEET_ERROR_PATTERN.test(text), "is a spreadsheet error")
       .refine(
-        (text) => !UNREADABLE_CHARACTER_PATTERN.test(text),
-        "has an unreadable character. Save the file as CSV UTF-8, or name its encoding with --encoding",
+        (text) => !UNREADABLE_TEXT_PATTERN.test(text),
+        "has unreadable characters. Save the file as CSV UTF-8, or name its encoding with --encoding",
       ),
   );
 }

@@ -1,4 +1,4 @@
-const BATCH_SIZE = 5_000;
+const BATCH_SIZE = 1_000;
 
 export type ProgressListener = (phase: string, doneCount: number, totalCount: number) => void;
 

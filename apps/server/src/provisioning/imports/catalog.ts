@@ -59,6 +59,8 @@ export const catalogImporter: Importer<CatalogValues> = {
     await assertCatalogCapacity(transaction, changes.length - updatedItemIds.length);
     await reportLostLeadingZeros(rows, "item_number", catalogItems.id, context);
     await reportBarcodeConflicts(changes, context);
+    // Search reads items by item number, which is faster when they are stored in that order.
+    changes.sort((left, right) => (left.after.id < right.after.id ? -1 : 1));
     return { changes, onSaved: () => recordCatalogChange(transaction, updatedItemIds) };
   },
 };

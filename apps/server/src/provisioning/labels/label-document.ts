@@ -12,11 +12,13 @@ import {
   type PaperSize,
 } from "./label-sheets.ts";
 
+const require = createRequire(import.meta.url);
+
 /** PDF's standard fonts lack letters such as Ł, and all of Greek and Cyrillic. */
-const FONT_MODULES = {
-  regular: "@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf",
-  bold: "@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf",
-  mono: "@expo-google-fonts/jetbrains-mono/500Medium/JetBrainsMono_500Medium.ttf",
+const FONT_PATHS = {
+  regular: require.resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf"),
+  bold: require.resolve("@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf"),
+  mono: require.resolve("@expo-google-fonts/jetbrains-mono/500Medium/JetBrainsMono_500Medium.ttf"),
 };
 const COLORS = { black: "#000000", muted: "#4D4D4D", rule: "#B3B3B3" };
 const FONT_SIZE_STEP = 0.5;
@@ -24,15 +26,13 @@ const FONT_SIZE_STEP = 0.5;
 type Color = keyof typeof COLORS;
 
 interface TextStyle {
-  font: keyof typeof FONT_MODULES;
+  font: keyof typeof FONT_PATHS;
   size: number;
   /** Text that overflows its box shrinks down to this size, and then ends in an ellipsis. */
   minSize?: number;
   color?: Color;
   align?: "left" | "center" | "right";
 }
-
-const require = createRequire(import.meta.url);
 
 /** A PDF of label sheets. */
 export class LabelDocument {
@@ -86,7 +86,7 @@ export class LabelDocument {
 
   /** Uses the custom font only for text that the style's font cannot print. */
   #selectFont(text: string, style: TextStyle): string {
-    const defaultPath = require.resolve(FONT_MODULES[style.font]);
+    const defaultPath = FONT_PATHS[style.font];
     if (this.#findMissingCharacters(text, defaultPath).length === 0) return defaultPath;
 
     const path = this.#customFontPath ?? defaultPath;

@@ -51,6 +51,9 @@ function splitRows(text: string, delimiter: string) {
 
 /** Papa accepts only one kind of line end, and no space before a cell's opening quotation mark. */
 function normalizeCsv(text: string, delimiter: string): string {
+  const csv = text.replaceAll(/\r\n?/g, "\n");
+  if (!new RegExp(`[${delimiter}\n] +"`).test(csv)) return csv;
+
   const quotedCellPattern = new RegExp(`(^|[${delimiter}\n]) *("[^"]*(?:""[^"]*)*")`, "g");
-  return text.replaceAll(/\r\n?/g, "\n").replaceAll(quotedCellPattern, "$1$2");
+  return csv.replaceAll(quotedCellPattern, "$1$2");
 }

@@ -4,14 +4,21 @@ const MAX_UNPACKED_MEGABYTES = 500;
 const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
 const ERROR_TYPE_PATTERN = /(<c [^>]*)t="e"/g;
 
+/** A formula without a stored result, as scripts write it. */
+const UNCALCULATED_FORMULA_PATTERN =
+  /(<c r="\w+")(?: s="\d+")?><f>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+
+/** Searching the bytes for these spares decoding and rewriting most worksheets. */
+const MISSING_VALUE_MARKERS = [' t="e"', "</f></c>", "</f><v/>", "</f><v />", "</f><v></v>"];
+
 /** Captures the cell reference, the style index and the digits of a cell with a whole number. */
 const STYLED_INTEGER_PATTERN =
   /<c r="(\w+)" s="(\d+)"(?: t="n")?>(?:<f[^>]*>[^<]*(?:<\/f>)?)?<v>(\d+)<\/v>/g;
 
 /**
- * Returns the workbook with two kinds of cell replaced by the text that Excel displays.
- * read-excel-file would return #N/A as a blank, which erases a stored value, and 123 in the number
- * format 000000 as 123, which is a different item number than 000123.
+ * Returns the workbook with text in the cells that read-excel-file would misread. It returns #N/A or
+ * an uncalculated formula as a blank, which would erase a stored value, and 123 in the number format
+ * 000000 as 123, which is a different item number than 000123.
  */
 export function storeDisplayedText(workbook: Buffer): Buffer {
   const files = unpackWorkbook(workbook);
@@ -19,7 +26,7 @@ export function storeDisplayedText(workbook: Buffer): Buffer {
   const hasPaddedStyle = paddedLengths.some((length) => length > 0);
   const affectedSheets = Object.entries(files).filter(
     ([path, content]) =>
-      WORKSHEET_PATH_PATTERN.test(path) && (hasPaddedStyle || hasErrorCell(content)),
+      WORKSHEET_PATH_PATTERN.test(path) && (hasPaddedStyle || hasCellWithoutValue(content)),
   );
   if (affectedSheets.length === 0) return workbook;
 
@@ -51,18 +58,19 @@ function getPaddedLengths(stylesXml: string): number[] {
   return [...cellStyles].map(([, formatId]) => lengthsByFormatId.get(formatId) ?? 0);
 }
 
-function hasErrorCell({ buffer, byteOffset, length }: Uint8Array): boolean {
-  return Buffer.from(buffer, byteOffset, length).includes(' t="e"');
+function hasCellWithoutValue({ buffer, byteOffset, length }: Uint8Array): boolean {
+  const worksheet = Buffer.from(buffer, byteOffset, length);
+  return MISSING_VALUE_MARKERS.some((marker) => worksheet.includes(marker));
 }
 
 function rewriteCells(worksheetXml: string, paddedLengths: number[]): string {
+  function padInteger(cellXml: string, reference: string, styleIndex: string, digits: string) {
+    const text = digits.padStart(paddedLengths[Number(styleIndex)] ?? 0, "0");
+    return text === digits ? cellXml : `<c r="${reference}" t="str"><v>${text}</v>`;
+  }
+
   return worksheetXml
     .replaceAll(ERROR_TYPE_PATTERN, '$1t="str"')
-    .replaceAll(
-      STYLED_INTEGER_PATTERN,
-      (cellXml, reference: string, styleIndex: string, digits: string) => {
-        const text = digits.padStart(paddedLengths[Number(styleIndex)] ?? 0, "0");
-        return text === digits ? cellXml : `<c r="${reference}" t="str"><v>${text}</v>`;
-      },
-    );
+    .replaceAll(UNCALCULATED_FORMULA_PATTERN, '$1 t="str"><v>#UNCALCULATED!</v></c>')
+    .replaceAll(STYLED_INTEGER_PATTERN, padInteger);
 }

@@ -27,9 +27,12 @@ test.each(["#N/A", "#REF!", "#DIV/0!", "#NAME?", "#####"])(
   },
 );
 
-test("refuses text that was decoded with the wrong encoding", () => {
-  expect(() => createTextCell().parse("Almac\uFFFDn")).toThrow("--encoding");
-});
+test.each(["Almac\uFFFDn", "20\u009645", "Ìàðëÿ"])(
+  "refuses the wrongly decoded text %j",
+  (cell) => {
+    expect(() => createTextCell().parse(cell)).toThrow("--encoding");
+  },
+);
 
 test("refuses text above the maximum length", () => {
   expect(() => createTextCell(3).parse("Tape")).toThrow("is longer than 3 characters");

@@ -12,6 +12,13 @@ function buildWorkbook(cell: Cell): Promise<Buffer> {
   return writeWorkbook([["Price list"], [], ["Value"], [cell]]).toBuffer();
 }
 
+async function buildWorkbookFromXml(cellXml: string): Promise<Uint8Array> {
+  const files = unzipSync(await buildWorkbook(1));
+  const sheetPath = "xl/worksheets/sheet1.xml";
+  const sheetXml = strFromU8(files[sheetPath] ?? new Uint8Array());
+  return zipSync({ ...files, [sheetPath]: strToU8(sheetXml.replace(/<c r="A4".*<\/c>/, cellXml)) });
+}
+
 async function readFirstCell(workbook: Uint8Array, options?: TableOptions) {
   const table = await readTable(await writeTemporaryFile(workbook), ["value"], options);
   return table.rows[0]?.cells[0];
@@ -30,15 +37,12 @@ test.each([
   expect(await readFirstCell(await buildWorkbook(cell))).toBe(expected);
 });
 
-test("reads an error cell as its text, not as a blank", async () => {
-  const files = unzipSync(await buildWorkbook(1));
-  const sheetPath = "xl/worksheets/sheet1.xml";
-  const sheetXml = strFromU8(files[sheetPath] ?? new Uint8Array());
-  files[sheetPath] = strToU8(
-    sheetXml.replace(/<c r="A4".*<\/c>/, '<c r="A4" t="e"><v>#N/A</v></c>'),
-  );
-
-  expect(await readFirstCell(zipSync(files))).toBe("#N/A");
+test.each([
+  ["an error", '<c r="A4" t="e"><v>#N/A</v></c>', "#N/A"],
+  ["a formula", '<c r="A4"><f>1+1</f><v>2</v></c>', 2],
+  ["an uncalculated formula", '<c r="A4"><f>1+1</f><v/></c>', "#UNCALCULATED!"],
+])("does not read %s as a blank", async (_name, cellXml, expected) => {
+  expect(await readFirstCell(await buildWorkbookFromXml(cellXml))).toBe(expected);
 });
 
 test("finds the sheet that has the required columns", async () => {
