@@ -2,9 +2,10 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import type { Closet } from "@/api/generated/model";
-import { useRefreshClosets } from "@/data/closets/hooks";
+import { useClosets, useRefreshClosets } from "@/data/closets/hooks";
 import { getScheduleStatus } from "@/domain/closet-status";
 import { createTextMatcher } from "@/domain/text-search";
+import { RefreshFailureNotice } from "@/features/common/refresh-failure-notice";
 import { useCalendar } from "@/features/common/use-calendar";
 import { DownloadBanner } from "@/features/sync/download-banner";
 import { SyncBanner } from "@/features/sync/sync-banner";
@@ -23,6 +24,7 @@ function compareByDueDate(first: Closet, second: Closet): number {
 
 export function ClosetList({ closets }: { closets: Closet[] }) {
   const calendar = useCalendar();
+  const closetsQuery = useClosets();
   const refreshClosets = useRefreshClosets();
   const [query, setQuery] = useState("");
 
@@ -48,6 +50,7 @@ export function ClosetList({ closets }: { closets: Closet[] }) {
       ListHeaderComponent={
         <Section>
           <SyncBanner />
+          <RefreshFailureNotice query={closetsQuery} />
           <DownloadBanner />
           {hasClosets && <SearchInput label="Search closets" value={query} onChange={setQuery} />}
           {hasClosets && closets.every(isUpcoming) && (

@@ -39,16 +39,20 @@ export function ClosetOverview({
         {alreadyCountedMessage !== null && (
           <Notice tone="info" icon="checkCircle" title={alreadyCountedMessage} />
         )}
-        {recommendationCount > 0 && (
+      </Section>
+      <ClosetActions closet={closet} calendar={calendar} />
+      {/* Below the actions, which must not move when the history arrives. */}
+      {recommendationCount > 0 && (
+        <View style={styles.recommendations}>
+          {" "}
           <Notice
             tone="accent"
             icon="idea"
             title={`New par/max suggested for ${formatCount(recommendationCount, "item")}`}
             onPress={openParLevels}
           />
-        )}
-      </Section>
-      <ClosetActions closet={closet} calendar={calendar} />
+        </View>
+      )}
       {closetItems.length > 0 && (
         <View style={styles.listHeader}>
           <Text role="heading" size="label" color="textMuted">
@@ -64,6 +68,7 @@ export function ClosetOverview({
 }
 
 const styles = StyleSheet.create({
+  recommendations: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   listHeader: {
     minHeight: touchTargets.minimum,
     flexDirection: "row",

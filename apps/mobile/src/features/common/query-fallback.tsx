@@ -5,8 +5,13 @@ import { Skeleton } from "@/ui/skeleton";
 
 import { getErrorMessage } from "./error-message";
 
+export interface RetryableQuery {
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
 interface QueryFallbackProps {
-  query: { error: Error | null; refetch: () => Promise<unknown> };
+  query: RetryableQuery;
   /** What the query loads, as in "Couldn't load the closets". */
   subject: string;
 }

@@ -5,6 +5,7 @@ import type { CatalogItem } from "@/api/generated/model";
 import { LinkItemSheet } from "@/features/catalog/link-item-sheet";
 import { formatNumber } from "@/features/common/format-number";
 import { useCountContext } from "@/features/count/count-context";
+import { SaveFailureNotice } from "@/features/count/save-failure-notice";
 import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { Screen } from "@/ui/screen";
@@ -60,6 +61,7 @@ export function CountReviewScreen() {
         renderRow={renderEntry}
         ListHeaderComponent={
           <Section>
+            <SaveFailureNotice />
             <CountStats summary={summary} />
             {summary.outliers.map((outlier) => (
               <Notice

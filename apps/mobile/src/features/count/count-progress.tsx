@@ -1,17 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
-import { useCountActions, useSaveStatus } from "@/data/counts/hooks";
+import { useSaveStatus } from "@/data/counts/hooks";
 import { getCountedLineCount } from "@/domain/count-session";
 import { formatProgress } from "@/features/common/format-number";
 import { spacing } from "@/theme/tokens";
 import { Icon } from "@/ui/icon";
-import { Notice } from "@/ui/notice";
 import { ProgressBar } from "@/ui/progress-bar";
 import { Text } from "@/ui/text";
 import { useIsLargeText } from "@/ui/text-scale";
 import { useAnnouncement } from "@/ui/use-announcement";
 
 import { useCountContext, useCountLines } from "./count-context";
+import { SaveFailureNotice } from "./save-failure-notice";
 
 const SAVE_INDICATORS = {
   saving: { label: "Saving…", icon: "clock", color: "textMuted" },
@@ -31,22 +31,6 @@ function SaveIndicator() {
         </Text>
       )}
     </View>
-  );
-}
-
-function SaveFailureNotice() {
-  const { sessionId } = useCountContext();
-  const { retrySave } = useCountActions();
-  if (useSaveStatus(sessionId) !== "failed") return null;
-  return (
-    <Notice
-      tone="danger"
-      icon="error"
-      title="Couldn't save your last changes"
-      message="Keep Parline open and free up space on this phone."
-      actionLabel="Retry"
-      onPress={() => retrySave(sessionId)}
-    />
   );
 }
 

@@ -16,6 +16,7 @@ import { CountFooter } from "./count-footer";
 import { CountList } from "./count-list";
 import { CountOverlay } from "./count-overlay";
 import { CountProgress } from "./count-progress";
+import { useBackHidesKeypad } from "./use-back-hides-keypad";
 import { useCountRows, useVisibleRows } from "./use-count-rows";
 
 /** Review moves up here while the keypad takes the bottom bar's space. */
@@ -35,6 +36,7 @@ export function CountScreen() {
   const visibleRows = useVisibleRows(rows);
   const alreadyCountedMessage = useAlreadyCountedMessage(closets.find(({ id }) => id === closetId));
   const openReview = () => router.navigate(`/counts/${sessionId}/review`);
+  useBackHidesKeypad();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   // Undo and "Link to closet" apply to this screen only.

@@ -43,6 +43,12 @@ export function createCountViewStore() {
     store.setState({ activeItemId, activeScanText, isTyping: false, query: null, overlay: null });
   }
 
+  /** Returns an item that became uncounted to the Uncounted filter. */
+  function unhideItem(itemId: string) {
+    const hiddenItemIds = new Set(store.getState().hiddenItemIds);
+    if (hiddenItemIds.delete(itemId)) store.setState({ hiddenItemIds });
+  }
+
   function openOverlay(overlay: "scanner" | "catalog") {
     store.setState({ overlay, activeItemId: null });
   }
@@ -51,5 +57,5 @@ export function createCountViewStore() {
     store.setState({ overlay: null, activeScanText: null });
   }
 
-  return { ...store, activateItem, jumpToItem, openOverlay, closeOverlay };
+  return { ...store, activateItem, jumpToItem, unhideItem, openOverlay, closeOverlay };
 }

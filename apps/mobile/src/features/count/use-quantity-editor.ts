@@ -21,6 +21,7 @@ export function useQuantityEditor() {
     haptics.play("key");
     setQuantity(sessionId, item, quantity);
     view.setState({ isTyping });
+    if (quantity === null) view.unhideItem(item.id);
   }
 
   return {

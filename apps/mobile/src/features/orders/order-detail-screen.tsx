@@ -77,7 +77,7 @@ export function OrderDetailScreen() {
         getKey={(line) => line.catalogItemId}
         renderRow={(line) => <OrderLineRow line={line} currency={order.currency} />}
         onRefresh={() => orderQuery.refetch()}
-        ListHeaderComponent={<OrderSummary order={order} />}
+        ListHeaderComponent={<OrderSummary order={order} query={orderQuery} />}
       />
       {order.status === "failed" && (
         <BottomBar>

@@ -5,6 +5,7 @@ import { useOrders } from "@/data/orders/hooks";
 import { loadNextPage, NextPageFooter } from "@/features/common/next-page-footer";
 import { OfflineBanner } from "@/features/common/offline-banner";
 import { QueryFallback } from "@/features/common/query-fallback";
+import { RefreshFailureNotice } from "@/features/common/refresh-failure-notice";
 import { useCalendar } from "@/features/common/use-calendar";
 import { useRefetchOnFocus } from "@/features/common/use-refetch-on-focus";
 import { EmptyState } from "@/ui/empty-state";
@@ -31,7 +32,12 @@ export function OrderList({ closetId, header }: { closetId?: string; header: Rea
       onEndReached={() => loadNextPage(ordersQuery)}
       ListHeaderComponent={
         <>
-          <Section>{ordersQuery.data && <OfflineBanner />}</Section>
+          {ordersQuery.data && (
+            <Section>
+              <OfflineBanner />
+              <RefreshFailureNotice query={ordersQuery} />
+            </Section>
+          )}
           {header}
         </>
       }

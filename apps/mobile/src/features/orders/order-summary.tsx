@@ -5,6 +5,8 @@ import { formatDayAndTime } from "@/features/common/format-date";
 import { formatMoney } from "@/features/common/format-number";
 import { joinDetails } from "@/features/common/join-details";
 import { OfflineBanner } from "@/features/common/offline-banner";
+import type { RetryableQuery } from "@/features/common/query-fallback";
+import { RefreshFailureNotice } from "@/features/common/refresh-failure-notice";
 import { useCalendar } from "@/features/common/use-calendar";
 import { ListRow } from "@/ui/list-row";
 import { Notice } from "@/ui/notice";
@@ -32,7 +34,7 @@ function DetailRow({ label, value }: { label: string; value: string | null }) {
   );
 }
 
-export function OrderSummary({ order }: { order: Order }) {
+export function OrderSummary({ order, query }: { order: Order; query: RetryableQuery }) {
   const calendar = useCalendar();
   const { label, tone, icon, explanation } = describeOrderStatus(order);
   const placement = joinDetails(formatDayAndTime(order.createdAt, calendar), order.createdByName);
@@ -42,6 +44,7 @@ export function OrderSummary({ order }: { order: Order }) {
       <Section>
         <PageTitle title={order.closetName} subtitle={placement} />
         <OfflineBanner />
+        <RefreshFailureNotice query={query} />
         <Notice tone={tone} icon={icon} title={label} message={order.statusReason ?? explanation} />
       </Section>
       <DetailRow

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
-import { useClosets } from "@/data/closets/hooks";
+import { useClosets, useRefreshClosets } from "@/data/closets/hooks";
 import type { Scan } from "@/domain/barcode/barcode-format";
 import { findClosetByCode } from "@/domain/barcode/closet-code";
 import { useServices } from "@/services/services";
@@ -18,13 +18,21 @@ const CHOOSE_FROM_LIST = { label: "Choose from the list", onPress: navigateBack 
 export function ClosetScannerScreen() {
   const { haptics } = useServices();
   const closets = useClosets().data ?? [];
-  const [isCodeUnknown, setIsCodeUnknown] = useState(false);
+  const refreshClosets = useRefreshClosets();
+  const [scannedText, setScannedText] = useState<string | null>(null);
+  const closet = scannedText === null ? null : findClosetByCode(closets, scannedText);
+  const isCodeUnknown = scannedText !== null && !closet;
+
+  useEffect(() => {
+    if (closet) router.replace(getValidatedClosetHref(closet));
+  }, [closet]);
 
   function handleScan({ text }: Scan) {
-    const closet = findClosetByCode(closets, text);
-    haptics.play(closet ? "success" : "error");
-    if (closet) router.replace(getValidatedClosetHref(closet));
-    else setIsCodeUnknown(true);
+    const isKnown = findClosetByCode(closets, text) !== null;
+    haptics.play(isKnown ? "success" : "error");
+    setScannedText(text);
+    // The supplier may have added the closet since the list was loaded.
+    if (!isKnown) void refreshClosets();
   }
 
   return (
@@ -40,7 +48,7 @@ export function ClosetScannerScreen() {
               title="Closet not on your account"
               message="Check that this is the closet's door label, or ask your supplier to add it."
             />
-            <Button label="Keep scanning" onPress={() => setIsCodeUnknown(false)} />
+            <Button label="Keep scanning" onPress={() => setScannedText(null)} />
             <Button {...CHOOSE_FROM_LIST} variant="secondary" />
           </Panel>
         )
