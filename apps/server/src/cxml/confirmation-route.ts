@@ -32,7 +32,7 @@ export const confirmationRoute = defineRoute({
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       logger.warn({ reason: error.message }, "Confirmation refused");
-      // A cXML sender retries after any other HTTP status, so a refusal goes in the document.
+      // cXML reports a refusal in the Response document, and only transport errors in HTTP.
       return {
         status: 200,
         body: serializeResponse(STATUS_BY_ERROR_CODE[error.code], error.message),

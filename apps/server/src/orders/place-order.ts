@@ -47,10 +47,8 @@ export async function placeOrder(
 }
 
 async function hasOrder(database: Database, accountId: string, orderId: string): Promise<boolean> {
-  return (
-    (await database.$count(orders, and(eq(orders.id, orderId), eq(orders.accountId, accountId)))) >
-    0
-  );
+  const isSameOrder = and(eq(orders.id, orderId), eq(orders.accountId, accountId));
+  return (await database.$count(orders, isSameOrder)) > 0;
 }
 
 /** Returns false for a duplicate, which is recognized before any other rule applies. */

@@ -22,7 +22,7 @@ export async function startHttpServer(listener?: RequestListener) {
   await once(server.listen(0, "127.0.0.1"), "listening");
   const close = () => server.close().closeAllConnections();
   onTestFinished(close);
-  return { server, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, close };
+  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, close };
 }
 
 export function buildEndpoint(url: string): CxmlEndpoint {
