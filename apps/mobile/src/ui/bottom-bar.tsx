@@ -10,7 +10,15 @@ export function BottomBar({ children }: PropsWithChildren) {
   const colors = useColors();
   const bottomPadding = useBottomPadding();
   return (
-    <View style={[styles.bar, bottomPadding, { borderColor: colors.border }]}>{children}</View>
+    <View
+      style={[
+        styles.bar,
+        bottomPadding,
+        { backgroundColor: colors.background, borderColor: colors.border },
+      ]}
+    >
+      {children}
+    </View>
   );
 }
 

@@ -43,6 +43,7 @@ export function NumberField({
     <Stepper label={label} onStep={onStep} outline={hasError ? "danger" : focusOutline}>
       <TextInput
         aria-label={label}
+        placeholder="Set"
         inputMode="numeric"
         enterKeyHint="done"
         maxLength={5}

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing, touchTargets } from "@/theme/tokens";
 
+import { HeaderTitle } from "./header-title";
 import { IconButton } from "./icon-button";
-import { Text } from "./text";
 
 /** A screen that a link opened has no history, so it returns to the closet list. */
 export function navigateBack() {
@@ -23,13 +23,7 @@ export function ScreenHeader({ title, trailing, onBack = navigateBack }: ScreenH
   return (
     <View style={styles.header}>
       <IconButton icon="back" label="Back" onPress={onBack} />
-      <View style={styles.title}>
-        {title !== undefined && (
-          <Text role="heading" size="heading" font="medium" numberOfLines={1}>
-            {title}
-          </Text>
-        )}
-      </View>
+      {title !== undefined && <HeaderTitle title={title} />}
       {trailing}
     </View>
   );
@@ -40,9 +34,9 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.large,
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "space-between",
     gap: spacing.xs,
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
-  title: { flex: 1 },
 });

@@ -24,12 +24,16 @@ export function StatGroup({ stats, valueSize = "body" }: StatGroupProps) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.stat, !isStacked && styles.cell, { backgroundColor: colors.background }]}
+          style={[
+            styles.stat,
+            isStacked ? styles.stackedCell : styles.cell,
+            { backgroundColor: colors.background },
+          ]}
         >
           <Text size="caption" color="textMuted">
             {label}
           </Text>
-          <Text size={valueSize} font="medium">
+          <Text size={isStacked ? "body" : valueSize} font="medium">
             {value}
           </Text>
         </View>
@@ -43,5 +47,12 @@ const styles = StyleSheet.create({
   group: { gap: 1, borderWidth: 1, borderRadius: radii.md, overflow: "hidden" },
   row: { flexDirection: "row" },
   cell: { flex: 1 },
+  stackedCell: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingVertical: spacing.xs,
+  },
   stat: { gap: spacing.xs, padding: spacing.md },
 });

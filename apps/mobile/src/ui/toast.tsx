@@ -12,6 +12,7 @@ import { Text } from "./text";
 
 const VISIBLE_DURATION_MS = 4_000;
 const VISIBLE_DURATION_WITH_ACTION_MS = 7_000;
+const HEADER_CLEARANCE = 92;
 const BOTTOM_BAR_CLEARANCE = 96;
 
 interface ToastContent {
@@ -47,7 +48,13 @@ function ToastCard({ icon, message, action }: ToastContent) {
   return (
     <View role="alert" style={[styles.card, { backgroundColor: colors.primary }]}>
       <Icon name={icon} size={20} color="onPrimary" />
-      <Text size="label" font="medium" color="onPrimary" style={styles.message}>
+      <Text
+        size="label"
+        font="medium"
+        color="onPrimary"
+        numberOfLines={action ? 2 : undefined}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
@@ -68,7 +75,7 @@ export function ToastHost() {
     <Toast
       type="message"
       config={TOAST_TYPES}
-      topOffset={insets.top + touchTargets.large}
+      topOffset={insets.top + HEADER_CLEARANCE}
       bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
     />
   );

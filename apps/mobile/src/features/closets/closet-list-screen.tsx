@@ -1,10 +1,11 @@
 import { router } from "expo-router";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useCurrentUser } from "@/data/auth/hooks";
 import { useClosets } from "@/data/closets/hooks";
 import { QueryFallback } from "@/features/common/query-fallback";
 import { useRefetchOnFocus } from "@/features/common/use-refetch-on-focus";
+import { DownloadBanner } from "@/features/sync/download-banner";
 import { FLOATING_SHADOW, spacing } from "@/theme/tokens";
 import { Button } from "@/ui/button";
 import { Screen } from "@/ui/screen";
@@ -24,12 +25,15 @@ export function ClosetListScreen() {
       {closets ? (
         <>
           <ClosetList closets={closets} />
-          <Button
-            label="Scan"
-            icon="qrCode"
-            onPress={() => router.navigate("/scan")}
-            style={styles.scan}
-          />
+          <View style={styles.floatingRow}>
+            <DownloadBanner />
+            <Button
+              label="Scan"
+              icon="qrCode"
+              onPress={() => router.navigate("/scan")}
+              style={styles.scan}
+            />
+          </View>
         </>
       ) : (
         <ScrollView>
@@ -41,10 +45,19 @@ export function ClosetListScreen() {
 }
 
 const styles = StyleSheet.create({
-  scan: {
+  floatingRow: {
     position: "absolute",
+    left: spacing.lg,
     right: spacing.lg,
     bottom: spacing.lg,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
+    gap: spacing.md,
+    pointerEvents: "box-none",
+  },
+  scan: {
     paddingHorizontal: spacing.xl,
     boxShadow: FLOATING_SHADOW,
   },

@@ -7,7 +7,6 @@ import { getScheduleStatus } from "@/domain/closet-status";
 import { createTextMatcher } from "@/domain/text-search";
 import { RefreshFailureNotice } from "@/features/common/refresh-failure-notice";
 import { useCalendar } from "@/features/common/use-calendar";
-import { DownloadBanner } from "@/features/sync/download-banner";
 import { SyncBanner } from "@/features/sync/sync-banner";
 import { spacing, touchTargets } from "@/theme/tokens";
 import { EmptyState } from "@/ui/empty-state";
@@ -51,7 +50,6 @@ export function ClosetList({ closets }: { closets: Closet[] }) {
         <Section>
           <SyncBanner />
           <RefreshFailureNotice query={closetsQuery} />
-          <DownloadBanner />
           {hasClosets && <SearchInput label="Search closets" value={query} onChange={setQuery} />}
           {hasClosets && closets.every(isUpcoming) && (
             <Notice

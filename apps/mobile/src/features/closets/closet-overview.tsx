@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.minimum,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
     marginTop: spacing.xs,

@@ -15,6 +15,7 @@ export function formatProgress(countedCount: number, lineCount: number): string 
 
 /** "4 packs of 10" for a `quantity` of 40 units. */
 export function formatPacks(quantity: number, packSize: number): string {
+  if (packSize === 1) return "Sold singly";
   return `${formatCount(quantity / packSize, "pack")} of ${formatNumber(packSize)}`;
 }
 

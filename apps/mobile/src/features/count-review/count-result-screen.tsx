@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { ScrollView } from "react-native";
 
 import { useCountSession } from "@/data/counts/hooks";
 import { useCalendar } from "@/features/common/use-calendar";
@@ -11,9 +10,11 @@ import { EmptyState } from "@/ui/empty-state";
 import { Screen } from "@/ui/screen";
 import { ScreenHeader } from "@/ui/screen-header";
 import { Section } from "@/ui/section";
+import { SectionedList } from "@/ui/sectioned-list";
 
 import { CountStats } from "./count-stats";
 import { FailedCountActions } from "./failed-count-actions";
+import { SuggestionRow } from "./review-rows";
 import { describeResult } from "./review-text";
 import { SequenceOffer } from "./sequence-offer";
 import { useCountSummary } from "./use-count-summary";
@@ -33,13 +34,20 @@ export function CountResultScreen() {
   return (
     <Screen>
       <ScreenHeader title={closetName} />
-      <ScrollView>
-        <EmptyState {...describeResult(session, uploadDelay, calendar)} />
-        <Section>
-          <CountStats summary={summary} />
-          <SequenceOffer />
-        </Section>
-      </ScrollView>
+      <SectionedList
+        sections={[{ title: "Suggested reorder", items: summary.suggestions }]}
+        getKey={(suggestion) => suggestion.closetItem.id}
+        renderRow={(suggestion) => <SuggestionRow suggestion={suggestion} />}
+        ListHeaderComponent={
+          <>
+            <EmptyState {...describeResult(session, uploadDelay, calendar)} />
+            <Section>
+              <CountStats summary={summary} />
+              <SequenceOffer />
+            </Section>
+          </>
+        }
+      />
       <BottomBar>
         {canOrder && (
           <Button

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { Keyboard } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import type { OrderedItem } from "@/api/generated/model";
 import { useUnresolvedOrder } from "@/data/orders/hooks";
@@ -9,7 +10,6 @@ import { RequestErrorNotice } from "@/features/common/request-error-notice";
 import { BottomBar } from "@/ui/bottom-bar";
 import { Button } from "@/ui/button";
 import { ConfirmationSheet } from "@/ui/confirmation-sheet";
-import { KeyboardArea } from "@/ui/keyboard-area";
 import { Screen } from "@/ui/screen";
 import { ScreenHeader } from "@/ui/screen-header";
 import { useDiscardConfirmation } from "@/ui/use-discard-confirmation";
@@ -65,7 +65,7 @@ export function OrderEditor({
           onRetry={() => sendOrder(unresolvedOrder)}
         />
       ) : (
-        <KeyboardArea>
+        <>
           <OrderFormList
             closet={closet}
             closetItems={closetItems}
@@ -73,17 +73,19 @@ export function OrderEditor({
             orderedItems={orderedItems}
             discontinuedItems={draft.discontinuedItems}
           />
-          <BottomBar>
-            {error && <RequestErrorNotice error={error} />}
-            <OrderTotals lines={form.orderedLines} />
-            <Button
-              label="Submit order"
-              disabled={form.orderedLines.length === 0}
-              isBusy={isSending}
-              onPress={handleSubmit}
-            />
-          </BottomBar>
-        </KeyboardArea>
+          <KeyboardStickyView>
+            <BottomBar>
+              {error && <RequestErrorNotice error={error} />}
+              <OrderTotals lines={form.orderedLines} />
+              <Button
+                label="Submit order"
+                disabled={form.orderedLines.length === 0}
+                isBusy={isSending}
+                onPress={handleSubmit}
+              />
+            </BottomBar>
+          </KeyboardStickyView>
+        </>
       )}
       {repeatOrder && (
         <ConfirmationSheet

@@ -7,6 +7,7 @@ import { formatDate, formatRelativeDate, formatTime } from "@/features/common/fo
 import { OfflineBanner } from "@/features/common/offline-banner";
 import { type Calendar, useCalendar } from "@/features/common/use-calendar";
 import { EmptyState } from "@/ui/empty-state";
+import { KeyboardScrollView } from "@/ui/keyboard-scroll-view";
 import { List } from "@/ui/list";
 import { Notice } from "@/ui/notice";
 import { PageTitle } from "@/ui/page-title";
@@ -42,6 +43,7 @@ export function OrderFormList({
   return (
     <List
       data={form.lines}
+      renderScrollComponent={KeyboardScrollView}
       keyExtractor={(line) => line.catalogItem.id}
       renderItem={({ item: line }) => (
         <OrderFormRow

@@ -1,4 +1,5 @@
 import type { Order, OrderStatus } from "@/api/generated/model";
+import { formatCount } from "@/features/common/format-number";
 import type { ChipProps } from "@/ui/chip";
 
 type StatusText = Required<ChipProps> & { explanation: string };
@@ -44,8 +45,13 @@ const AWAITING_CONFIRMATION_TEXT: StatusText = {
     "Your supplier hasn't confirmed receiving this yet. Check with them before ordering again.",
 };
 
-export function describeOrderStatus({ status, acknowledgedAt }: Order): StatusText {
-  return status === "sent" && acknowledgedAt === null
-    ? AWAITING_CONFIRMATION_TEXT
-    : ORDER_STATUS_TEXTS[status];
+export function describeOrderStatus({ status, acknowledgedAt, lines }: Order): StatusText {
+  if (status === "sent" && acknowledgedAt === null) return AWAITING_CONFIRMATION_TEXT;
+
+  const rejectedCount = lines.filter((line) => line.rejected).length;
+  if (status === "approved" && rejectedCount > 0) {
+    const explanation = `Your supplier has confirmed all but ${formatCount(rejectedCount, "item")}.`;
+    return { ...ORDER_STATUS_TEXTS.approved, explanation };
+  }
+  return ORDER_STATUS_TEXTS[status];
 }

@@ -26,7 +26,9 @@ export function OrdersScreen() {
   return (
     <Screen>
       <TabTitle title="Orders" />
-      <OrderList header={<ClosetsToOrder />} />
+      <OrderList>
+        <ClosetsToOrder />
+      </OrderList>
     </Screen>
   );
 }

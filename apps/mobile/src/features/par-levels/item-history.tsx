@@ -18,8 +18,7 @@ export function ItemHistory({ closet, item, form }: ItemHistoryProps) {
   const { data, isError, refetch } = useItemHistory(closet.id);
   const recommendation = useParRecommendations(closet, [item]).get(item.id);
   const history = data?.find((entry) => entry.catalogItemId === item.catalogItemId)?.history ?? [];
-  const par = form.levels.par ?? item.par;
-  const max = form.levels.max ?? item.max;
+  const { par, max } = form.validLevels ?? item;
 
   if (!data && isError) {
     return (

@@ -1,5 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
-import { ScrollView } from "react-native";
+import { useRef } from "react";
+import {
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 
 import type { Closet, ClosetItem } from "@/api/generated/model";
 import { useUpdateParLevels } from "@/data/closets/hooks";
@@ -12,7 +16,7 @@ import { StatusScreen } from "@/features/common/status-screen";
 import { BottomBar } from "@/ui/bottom-bar";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
-import { KeyboardArea } from "@/ui/keyboard-area";
+import { KeyboardScrollView } from "@/ui/keyboard-scroll-view";
 import { PageTitle } from "@/ui/page-title";
 import { Screen } from "@/ui/screen";
 import { navigateBack, ScreenHeader } from "@/ui/screen-header";
@@ -30,7 +34,12 @@ function ItemSettingsForm({ closet, item }: { closet: Closet; item: ClosetItem }
   const form = useParLevelsForm(item);
   const updateParLevels = useUpdateParLevels();
   const { discardSheet, allowLeaving } = useDiscardConfirmation(form.hasChanges);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const details = [formatPackaging(catalogItem), !catalogItem.active && "Discontinued"];
+
+  function revealFieldError() {
+    if (form.error) scrollViewRef.current?.scrollToEnd();
+  }
 
   function leaveScreen() {
     allowLeaving();
@@ -54,19 +63,20 @@ function ItemSettingsForm({ closet, item }: { closet: Closet; item: ClosetItem }
   return (
     <Screen>
       <ScreenHeader title="Item settings" />
-      <KeyboardArea>
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <Section>
-            <PageTitle
-              title={catalogItem.description}
-              subtitle={<ItemCaption size="label" itemNumber={catalogItem.id} details={details} />}
-            />
-            <OfflineBanner detail="Changes need a connection" />
-            <ItemHistory closet={closet} item={item} form={form} />
-            <ParLevelFields form={form} />
-            <RemoveItemButton item={item} onRemoved={leaveScreen} />
-          </Section>
-        </ScrollView>
+
+      <KeyboardScrollView ref={scrollViewRef} onContentSizeChange={revealFieldError}>
+        <Section>
+          <PageTitle
+            title={catalogItem.description}
+            subtitle={<ItemCaption size="label" itemNumber={catalogItem.id} details={details} />}
+          />
+          <OfflineBanner detail="Changes need a connection" />
+          <ItemHistory closet={closet} item={item} form={form} />
+          <ParLevelFields form={form} />
+          <RemoveItemButton item={item} onRemoved={leaveScreen} />
+        </Section>
+      </KeyboardScrollView>
+      <KeyboardStickyView>
         <BottomBar>
           {updateParLevels.error && <RequestErrorNotice error={updateParLevels.error} />}
           <Button
@@ -76,7 +86,7 @@ function ItemSettingsForm({ closet, item }: { closet: Closet; item: ClosetItem }
             onPress={handleSave}
           />
         </BottomBar>
-      </KeyboardArea>
+      </KeyboardStickyView>
       {discardSheet}
     </Screen>
   );

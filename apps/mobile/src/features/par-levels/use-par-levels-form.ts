@@ -12,15 +12,17 @@ export function useParLevelsForm(savedLevels: ParLevelInputs) {
   const [wasValidated, setWasValidated] = useState(false);
   const levels = { par: savedLevels.par, max: savedLevels.max, ...edits };
   const error = getParLevelsError(levels);
+  const { par, max } = levels;
+  const validLevels = error || par === null || max === null ? null : { par, max };
 
   function validateLevels(): ParLevels | null {
     setWasValidated(true);
-    const { par, max } = levels;
-    return error || par === null || max === null ? null : { par, max };
+    return validLevels;
   }
 
   return {
     levels,
+    validLevels,
     error: wasValidated ? error : null,
     hasChanges: levels.par !== savedLevels.par || levels.max !== savedLevels.max,
     editLevels: (changes: Partial<ParLevelInputs>) => setEdits({ ...edits, ...changes }),

@@ -8,10 +8,10 @@ import type { Scan } from "@/domain/barcode/barcode-format";
 import { useServices } from "@/services/services";
 import { useColors } from "@/theme/colors";
 import { spacing, touchTargets } from "@/theme/tokens";
+import { HeaderTitle } from "@/ui/header-title";
 import { Icon } from "@/ui/icon";
 import { IconButton } from "@/ui/icon-button";
 import { KeyboardArea } from "@/ui/keyboard-area";
-import { Text } from "@/ui/text";
 
 import { AimingGuide } from "./aiming-guide";
 import { CameraAccessPanel, type ManualAction } from "./camera-access-panel";
@@ -101,9 +101,7 @@ export function ScannerView({
       )}
       <View style={[styles.header, { marginTop: insets.top }]}>
         <IconButton icon="close" label="Close scanner" color="onCamera" onPress={onClose} />
-        <Text role="heading" size="heading" font="medium" color="onCamera" style={styles.title}>
-          {title}
-        </Text>
+        <HeaderTitle title={title} color="onCamera" />
         <IconButton
           icon="keyboard"
           label="Type a code"
@@ -145,7 +143,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
   spacer: {
     flex: 1,
     alignItems: "center",

@@ -64,5 +64,10 @@ export function TabsLayout() {
 const styles = StyleSheet.create({
   bar: { paddingTop: spacing.xs, borderTopWidth: 1, elevation: 0 },
   label: { ...textSizes.caption, fontFamily: fonts.medium, fontWeight: "normal" },
-  badge: { fontFamily: fonts.medium, fontSize: textSizes.caption.fontSize },
+  badge: {
+    top: -spacing.xs,
+    end: -spacing.md,
+    fontFamily: fonts.medium,
+    fontSize: textSizes.caption.fontSize,
+  },
 });

@@ -1,20 +1,39 @@
+import { StyleSheet, View } from "react-native";
+
 import { useOfflineDataStatus } from "@/data/downloads/hooks";
-import { Notice } from "@/ui/notice";
+import { useColors } from "@/theme/colors";
+import { FLOATING_SHADOW, radii, spacing, touchTargets } from "@/theme/tokens";
 import { ProgressBar } from "@/ui/progress-bar";
+import { Text } from "@/ui/text";
 
-/** Shows the first download only. A later update would shift the list under the user's thumb. */
+/** Floats over the list, so that no row moves under the user's thumb when a download ends. */
 export function DownloadBanner() {
+  const colors = useColors();
   const { closets, catalog } = useOfflineDataStatus();
-  const download = [
-    { title: "Saving closets for offline use", ...closets },
-    { title: "Saving the catalog for offline use", ...catalog },
-  ].find(({ status, updatedAt }) => status === "downloading" && updatedAt === null);
-  if (!download) return null;
+  // Closets are updated after every count, too briefly to be worth showing.
+  const isSavingClosets = closets.status === "downloading" && closets.updatedAt === null;
+  if (!isSavingClosets && catalog.status !== "downloading") return null;
 
-  const { title, downloadedCount, totalCount } = download;
+  const title = `Saving ${isSavingClosets ? "closets" : "the catalog"} for offline use`;
+  const { downloadedCount, totalCount } = isSavingClosets ? closets : catalog;
   return (
-    <Notice icon="download" title={title}>
+    <View style={[styles.banner, { backgroundColor: colors.raisedSurface }]}>
+      <Text size="caption" font="medium">
+        {title}
+      </Text>
       <ProgressBar label={title} value={downloadedCount} max={totalCount} />
-    </Notice>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {
+    flexGrow: 1,
+    flexBasis: 180,
+    minHeight: touchTargets.large,
+    justifyContent: "center",
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

@@ -50,13 +50,15 @@ interface BannerState {
 export function describeBanner(state: BannerState): NoticeContent | null {
   const { isOffline, uploadStatus, pendingCount, failedCount } = state;
   const isWaitingForWifi = !isOffline && uploadStatus === "waitingForWifi";
-  const title = joinDetails(
+  const summary = joinDetails(
     isOffline && "Offline",
     isWaitingForWifi && "Waiting for Wi-Fi",
     pendingCount > 0 && formatCount(pendingCount, "pending upload"),
-    failedCount > 0 && formatCount(failedCount, "failed upload"),
   );
-  if (title === "") return null;
-  if (failedCount > 0) return { icon: "error", tone: "danger", title };
-  return { icon: isOffline || isWaitingForWifi ? "offline" : "upload", title };
+  if (failedCount > 0) {
+    const title = formatCount(failedCount, "failed upload");
+    return { icon: "error", tone: "danger", title, message: summary || undefined };
+  }
+  if (summary === "") return null;
+  return { icon: isOffline || isWaitingForWifi ? "offline" : "upload", title: summary };
 }
