@@ -10,9 +10,9 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-export async function createDatabase(name: string, templateName = "template1"): Promise<void> {
+export async function createDatabase(name: string, templateName = "template0"): Promise<void> {
   await executeOnServer(
-    `create database ${escapeIdentifier(name)} template ${escapeIdentifier(templateName)}`,
+    `create database ${escapeIdentifier(name)} template ${escapeIdentifier(templateName)} encoding 'UTF8'`,
   );
 }
 

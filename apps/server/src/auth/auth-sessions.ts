@@ -1,6 +1,7 @@
 import { and, eq, not, type SQL } from "drizzle-orm";
 
 import type { Database, PooledDatabase } from "../db/database.ts";
+import { getOnlyRow } from "../db/rows.ts";
 import { accounts } from "../db/schema/accounts.ts";
 import { users } from "../db/schema/auth.ts";
 import type { AppDependencies } from "../dependencies.ts";
@@ -26,14 +27,17 @@ export async function signIn(
 ): Promise<AuthSession> {
   const profile = await findEnabledProfile(database, eq(users.email, email));
   const isPasswordCorrect = await verifyPassword(profile?.passwordHash ?? null, password);
-  if (!profile || !isPasswordCorrect) {
-    throw new ApiError("invalid_credentials", "Email or password is incorrect.");
-  }
+  if (!profile || !isPasswordCorrect) rejectCredentials();
 
   const { user, account } = profile;
   const now = getCurrentTime();
   const accessToken = await signAccessToken(accessTokenKey, user.id, now);
-  const refreshToken = await issueRefreshToken(database, { userId: user.id }, now);
+  const refreshToken = await database.transaction(async (transaction) => {
+    // A password replaced during the check above must not yield a token that escapes its revocation.
+    if ((await lockPasswordHash(transaction, user.id)) !== profile.passwordHash)
+      rejectCredentials();
+    return issueRefreshToken(transaction, { userId: user.id }, now);
+  });
   return { accessToken, refreshToken, user, account };
 }
 
@@ -68,6 +72,19 @@ export async function setPassword(
     await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
     await revokeRefreshTokens(transaction, userId);
   });
+}
+
+function rejectCredentials(): never {
+  throw new ApiError("invalid_credentials", "Email or password is incorrect.");
+}
+
+async function lockPasswordHash(transaction: Database, userId: string): Promise<string | null> {
+  const rows = await transaction
+    .select({ passwordHash: users.passwordHash })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for("share");
+  return getOnlyRow(rows).passwordHash;
 }
 
 async function findEnabledProfile(database: Database, userCondition: SQL) {

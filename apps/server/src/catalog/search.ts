@@ -8,6 +8,8 @@ import { catalogItemColumns, findCatalogItemsByCodes, listCatalogItems } from ".
 import type { CatalogItem } from "./schemas.ts";
 
 const MAX_SCANNED_ROW_COUNT = 5_000;
+const MIN_INDEX_WORD_LENGTH = 3;
+const MAX_INDEX_WORD_COUNT = 3;
 
 const isAfterCursor = sql`id > ${sql.placeholder("cursor")}`;
 const isMatch = sql`search_vector @@ (select to_tsquery('simple', ${sql.placeholder("tsquery")}))
@@ -37,8 +39,12 @@ const searchByScan = defineSearchQuery(
 const searchByIndex = defineSearchQuery(
   "search_catalog_by_index",
   sql`
-    with matches as materialized (select id from catalog_items where ${isMatch})
-    select id from matches where ${isAfterCursor} order by id limit ${rowLimit}`,
+    select id from (
+      select id, search_vector from catalog_items
+      where search_vector @@ (select to_tsquery('simple', ${sql.placeholder("indexTsquery")}))
+      offset 0 -- Keeps the planner from merging this subquery into an ordered scan.
+    ) as candidates
+    where ${isMatch} and ${isAfterCursor} order by id limit ${rowLimit}`,
 );
 
 export async function searchCatalog(
@@ -49,8 +55,10 @@ export async function searchCatalog(
   if (text === "") return listCatalogItems(database, cursor, PAGE_SIZE);
 
   const exactMatches = await findCatalogItemsByCodes(database, [text, text.toUpperCase()]);
+  const words = splitWords(text);
   const search = {
-    tsquery: buildPrefixQuery(text),
+    tsquery: buildPrefixQuery(words),
+    indexTsquery: buildPrefixQuery(selectIndexWords(words)),
     cursor,
     excludedIds: exactMatches.map((item) => item.id),
   };
@@ -63,8 +71,19 @@ export async function searchCatalog(
 }
 
 /** Splits text as the search_vector column does. Only letters and digits reach the query syntax. */
-function buildPrefixQuery(text: string): string {
+function splitWords(text: string): string[] {
   const unaccentedText = text.normalize("NFD").replaceAll(/[\u0300-\u036f]/g, "");
-  const words = unaccentedText.match(/[\p{L}\p{N}]+/gu) ?? [];
+  return [...new Set(unaccentedText.match(/[\p{L}\p{N}]+/gu))];
+}
+
+/** A short prefix expands to so many index entries that filtering by it afterwards is faster. */
+function selectIndexWords(words: string[]): string[] {
+  const longestLength = Math.max(...words.map((word) => word.length));
+  return words
+    .filter((word) => word.length >= Math.min(longestLength, MIN_INDEX_WORD_LENGTH))
+    .slice(0, MAX_INDEX_WORD_COUNT);
+}
+
+function buildPrefixQuery(words: string[]): string {
   return words.map((word) => `${word}:*`).join(" & ");
 }

@@ -7,8 +7,12 @@ import { getOnlyRow } from "../db/rows.ts";
 import { catalogItems } from "../db/schema/catalog.ts";
 import { closetItems, closets } from "../db/schema/closets.ts";
 import { latestQuantities } from "../db/schema/counts.ts";
+import { ApiError } from "../http/api-error.ts";
 import { getCloset } from "./closet-access.ts";
 import type { ClosetItem, ClosetItemBatchEntry, ClosetItemList } from "./schemas.ts";
+
+/** Twice what the app asks for, since closets can have grown after it read their itemCount. */
+const MAX_BATCH_ITEM_COUNT = 20_000;
 
 function buildClosetItemsQuery(database: Database, condition: SQL) {
   return database
@@ -65,6 +69,17 @@ export async function listClosetItemBatch(
     .from(closets)
     .where(and(eq(closets.accountId, accountId), inArray(closets.id, closetIds)))
     .orderBy(closets.name);
+  const ownClosetIds = versions.map(({ closetId }) => closetId);
+  const itemCount = await database.$count(
+    closetItems,
+    and(inArray(closetItems.closetId, ownClosetIds), eq(closetItems.active, true)),
+  );
+  if (itemCount > MAX_BATCH_ITEM_COUNT) {
+    throw new ApiError(
+      "invalid_input",
+      `closetIds: Must hold at most ${MAX_BATCH_ITEM_COUNT} items in all, received ${itemCount}`,
+    );
+  }
 
   // Sequential, so that one download holds one pooled connection at a time.
   const entries: ClosetItemBatchEntry[] = [];

@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, sql } from "drizzle-orm";
 
+import { catalogItemColumns } from "../catalog/catalog-items.ts";
 import { getCloset } from "../closets/closet-access.ts";
 import type { Database } from "../db/database.ts";
 import { groupRows } from "../db/rows.ts";
@@ -9,6 +10,9 @@ import { countLines, countSessions } from "../db/schema/counts.ts";
 import { buildPage, type Page, PAGE_SIZE } from "../http/pagination.ts";
 import type { SubmittedCount } from "./schemas.ts";
 
+/** Shortens the page of a closet above 500 items, to bound the response's size. */
+const MAX_PAGE_LINE_COUNT = 25_000;
+
 /** `cursor` is the sessionId of the previous page's last count. */
 export async function listCounts(
   database: Database,
@@ -17,8 +21,14 @@ export async function listCounts(
   cursor: string | undefined,
 ): Promise<Page<SubmittedCount>> {
   await getCloset(database, accountId, closetId);
-  const sessions = await selectSessions(database, closetId, cursor);
-  const { items, nextCursor } = buildPage(sessions, (session) => session.sessionId);
+  const rows = await selectSessions(database, closetId, cursor);
+  const maxLineCount = Math.max(1, ...rows.map((row) => row.lineCount));
+  const pageSize = Math.min(PAGE_SIZE, Math.floor(MAX_PAGE_LINE_COUNT / maxLineCount));
+  const { items, nextCursor } = buildPage(
+    rows.map((row) => row.session),
+    (session) => session.sessionId,
+    pageSize,
+  );
 
   const sessionIds = items.map((session) => session.sessionId);
   const linesBySessionId = groupRows(await selectLines(database, sessionIds));
@@ -36,13 +46,16 @@ function selectSessions(database: Database, closetId: string, cursor: string | u
     (select submitted_at, id from count_sessions where id = ${cursor} and closet_id = ${closetId})`;
   return database
     .select({
-      sessionId: countSessions.id,
-      closetId: countSessions.closetId,
-      userId: countSessions.userId,
-      countedByName: users.displayName,
-      qrValidated: countSessions.qrValidated,
-      startedAt: countSessions.startedAt,
-      submittedAt: countSessions.submittedAt,
+      lineCount: countSessions.lineCount,
+      session: {
+        sessionId: countSessions.id,
+        closetId: countSessions.closetId,
+        userId: countSessions.userId,
+        countedByName: users.displayName,
+        qrValidated: countSessions.qrValidated,
+        startedAt: countSessions.startedAt,
+        submittedAt: countSessions.submittedAt,
+      },
     })
     .from(countSessions)
     .innerJoin(users, eq(users.id, countSessions.userId))
@@ -51,21 +64,31 @@ function selectSessions(database: Database, closetId: string, cursor: string | u
     .limit(PAGE_SIZE + 1);
 }
 
-function selectLines(database: Database, sessionIds: string[]) {
-  return database
+async function selectLines(database: Database, sessionIds: string[]) {
+  const lines = await database
     .select({
-      key: countLines.sessionId,
-      value: {
-        catalogItemId: countLines.catalogItemId,
-        description: catalogItems.description,
-        unitOfMeasure: catalogItems.unitOfMeasure,
-        quantity: countLines.quantity,
-        addedByScan: countLines.addedByScan,
-        countedAt: countLines.countedAt,
-      },
+      sessionId: countLines.sessionId,
+      catalogItemId: countLines.catalogItemId,
+      quantity: countLines.quantity,
+      addedByScan: countLines.addedByScan,
+      countedAt: countLines.countedAt,
     })
     .from(countLines)
-    .innerJoin(catalogItems, eq(catalogItems.id, countLines.catalogItemId))
     .where(inArray(countLines.sessionId, sessionIds))
     .orderBy(countLines.sessionId, countLines.lineNumber);
+
+  // A join would search the catalog for an item again in every count that holds it.
+  const itemIds = [...new Set(lines.map((line) => line.catalogItemId))];
+  const items = await database
+    .select(catalogItemColumns)
+    .from(catalogItems)
+    .where(inArray(catalogItems.id, itemIds));
+  const itemById = new Map(items.map((item) => [item.id, item]));
+
+  return lines.map(({ sessionId, ...line }) => {
+    const item = itemById.get(line.catalogItemId);
+    if (!item) throw new Error(`catalogItemId ${line.catalogItemId} has no catalog_items row`);
+    const { description, unitOfMeasure } = item;
+    return { key: sessionId, value: { ...line, description, unitOfMeasure } };
+  });
 }

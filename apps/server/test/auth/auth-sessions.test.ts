@@ -1,5 +1,6 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
+import { users } from "../../src/db/schema/auth.ts";
 import { createAnonymousClient } from "../support/app.ts";
 import { insertUser } from "../support/builders.ts";
 import { CREDENTIALS, insertUserWithCredentials } from "../support/credentials.ts";
@@ -12,6 +13,12 @@ const INVALID_CREDENTIALS_RESPONSE = {
   status: 401,
   body: { code: "invalid_credentials", message: "Email or password is incorrect." },
 };
+
+async function waitUntilQueryIsBlocked(): Promise<void> {
+  const blockedQueries =
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  await vi.waitUntil(async () => (await database.execute(blockedQueries)).rowCount, 20_000);
+}
 
 test("returns the user and the account, without the password hash", async () => {
   const { id, accountId, email, role, displayName } = await insertUserWithCredentials(database);
@@ -68,4 +75,20 @@ test("answers a user without a password as it does a wrong password", async () =
   const response = await client.post("/auth/login").send(CREDENTIALS);
 
   expect(response).toMatchObject(INVALID_CREDENTIALS_RESPONSE);
+});
+
+test("refuses a password that is replaced while it is being checked", async () => {
+  await insertUserWithCredentials(database);
+
+  const { pendingStatus } = await database.transaction(async (transaction) => {
+    await transaction.update(users).set({ passwordHash: "new-hash" });
+    const pendingSignIn = client
+      .post("/auth/login")
+      .send(CREDENTIALS)
+      .then(({ status }) => status);
+    await waitUntilQueryIsBlocked();
+    return { pendingStatus: pendingSignIn };
+  });
+
+  expect(await pendingStatus).toBe(401);
 });

@@ -2,7 +2,12 @@ import { randomUUID } from "node:crypto";
 
 import { describe, expect, test } from "vitest";
 
-import { insertAccount, insertCloset } from "../support/builders.ts";
+import {
+  insertAccount,
+  insertCloset,
+  insertClosetWithItems,
+  insertNumberedCatalogItems,
+} from "../support/builders.ts";
 import { setUpCloset } from "../support/closet-fixture.ts";
 import { setUpTestDatabase } from "../support/database.ts";
 
@@ -56,6 +61,18 @@ describe("a batch", () => {
     const { body } = await client.get(`/closet-items?closetIds=${randomUUID()},${otherCloset.id}`);
 
     expect(body.items).toEqual([]);
+  });
+
+  test("of more than 20,000 items is refused", async () => {
+    const { client, user } = await setUpCloset(database);
+    const itemIds = await insertNumberedCatalogItems(database, 2_000);
+    const closetIds = await Promise.all(
+      Array.from({ length: 11 }, () => insertClosetWithItems(database, user.accountId, itemIds)),
+    );
+
+    const { body } = await client.get(`/closet-items?closetIds=${closetIds.join(",")}`).expect(400);
+
+    expect(body.message).toBe("closetIds: Must hold at most 20000 items in all, received 22000");
   });
 
   test("of 51 closets is refused", async () => {

@@ -1,9 +1,8 @@
 import { describe, expect, test } from "vitest";
 
-import { closetItems } from "../../src/db/schema/closets.ts";
 import {
   insertCatalogItem,
-  insertCloset,
+  insertClosetWithItems,
   insertNumberedCatalogItems,
 } from "../support/builders.ts";
 import { setUpCloset } from "../support/closet-fixture.ts";
@@ -71,16 +70,8 @@ describe("linking", () => {
 
   test("refuses a closet's 2,001st item", async () => {
     const { client, user } = await setUpCloset(database);
-    const { id: closetId } = await insertCloset(database, { accountId: user.accountId });
     const itemIds = await insertNumberedCatalogItems(database, 2_000);
-    const links = itemIds.map((catalogItemId, sortOrder) => ({
-      closetId,
-      catalogItemId,
-      sortOrder,
-      par: 1,
-      max: 2,
-    }));
-    await database.insert(closetItems).values(links);
+    const closetId = await insertClosetWithItems(database, user.accountId, itemIds);
     await insertCatalogItem(database, { id: "TAPE" });
 
     const { body } = await client.post(`/closets/${closetId}/items`).send(TAPE_LINK).expect(400);

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { insertNumberedCatalogItems } from "../support/builders.ts";
 import { setUpCloset } from "../support/closet-fixture.ts";
 import { setUpTestDatabase } from "../support/database.ts";
 
@@ -49,4 +50,16 @@ test("pages 51 counts of equal submit time without repeating or omitting one", a
   expect(firstPage.items).toHaveLength(50);
   expect(lastPage).toEqual({ items: [expect.anything()], nextCursor: null });
   expect(firstPage.items).not.toContainEqual(lastPage.items[0]);
+});
+
+test("ends a page at 25,000 lines", async () => {
+  const { client, closet, submitCount } = await setUpCloset(database);
+  const itemIds = await insertNumberedCatalogItems(database, 2_500);
+  const quantities = Object.fromEntries(itemIds.map((id) => [id, 4]));
+  await Promise.all(Array.from({ length: 11 }, () => submitCount(quantities)));
+
+  const { body } = await client.get(`/closets/${closet.id}/sessions`);
+
+  expect(body.items).toHaveLength(10);
+  expect(body.nextCursor).toBe(body.items[9].sessionId);
 });

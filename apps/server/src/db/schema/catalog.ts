@@ -12,11 +12,14 @@ import {
 
 const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
 
-const compactItemNumber = sql`regexp_replace(id, '[^[:alnum:]]', '', 'g')`;
-const searchText = sql`id || ' ' || ${compactItemNumber} || ' ' || description`;
-const unaccentedText = sql`regexp_replace(normalize(${searchText}, nfd), '[\\u0300-\\u036f]', '', 'g')`;
+const searchText = sql`id || ' ' || description`;
+// normalize() is needless for single-byte text, and fails unless the database's encoding is UTF8.
+const unaccentedText = sql`case when octet_length(${searchText}) = length(${searchText})
+  then ${searchText}
+  else regexp_replace(normalize(${searchText}, nfd), '[\\u0300-\\u036f]', '', 'g') end`;
 // Punctuation becomes spaces because PostgreSQL would index "gauze/sponge" as one file path.
-const searchWords = sql`regexp_replace(${unaccentedText}, '[^[:alnum:]]+', ' ', 'g')`;
+const searchWords = sql`regexp_replace(${unaccentedText}, '[[:punct:]]', ' ', 'g')`;
+const compactItemNumber = sql`regexp_replace(id, '[[:punct:] ]', '', 'g')`;
 
 export const catalogItems = pgTable(
   "catalog_items",
@@ -31,7 +34,9 @@ export const catalogItems = pgTable(
     packBarcode: text(),
     unitPrice: numeric(),
     active: boolean().notNull().default(true),
-    searchVector: tsvector().generatedAlwaysAs(sql`to_tsvector('simple', ${searchWords})`),
+    searchVector: tsvector().generatedAlwaysAs(
+      sql`to_tsvector('simple', ${searchWords} || ' ' || ${compactItemNumber})`,
+    ),
   },
   (table) => [
     index("catalog_items_barcode_index")
