@@ -1,20 +1,3 @@
-import { rm } from "node:fs/promises";
+import { bundleServer } from "./bundle-server.ts";
 
-import { build } from "esbuild";
-
-import packageJson from "../package.json" with { type: "json" };
-
-const OUTPUT_DIRECTORY = "dist";
-
-await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
-await build({
-  entryPoints: ["src/main.ts", "src/cli.ts"],
-  outdir: OUTPUT_DIRECTORY,
-  bundle: true,
-  splitting: true,
-  platform: "node",
-  format: "esm",
-  sourcemap: true,
-  // Only Drizzle is bundled: resolving its files at run time costs Node 24 over 150 MB of memory.
-  external: Object.keys(packageJson.dependencies).filter((name) => name !== "drizzle-orm"),
-});
+await bundleServer("dist");

@@ -1,9 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { fileURLToPath } from "node:url";
+import { join } from "node:path";
 
 import supertest from "supertest";
-import { onTestFinished, vi } from "vitest";
+import { inject, onTestFinished, vi } from "vitest";
 
 import { importAccessTokenKey, signAccessToken } from "../../src/auth/access-tokens.ts";
 import { TEST_JWT_SECRET } from "./app.ts";
@@ -11,17 +11,15 @@ import { TEST_JWT_SECRET } from "./app.ts";
 /** Identifies a server process's connections in pg_stat_activity. */
 export const SERVER_APPLICATION_NAME = "parline-test-server";
 
-const SERVER_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
 const START_TIMEOUT_MS = 25_000;
 
-/** Runs src/main.ts on a free loopback port until the test ends, and signs `user` in. */
+/** Runs the built server on a free loopback port until the test ends, and signs `user` in. */
 export async function startServerProcess(
   databaseUrl: string,
   user: { id: string },
   settings: Record<string, string> = {},
 ) {
-  const child = spawn(process.execPath, ["--import", "tsx", "src/main.ts"], {
-    cwd: SERVER_DIRECTORY,
+  const child = spawn(process.execPath, [join(inject("buildDirectory"), "main.js")], {
     env: {
       PATH: process.env.PATH,
       PGAPPNAME: SERVER_APPLICATION_NAME,
