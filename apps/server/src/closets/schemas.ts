@@ -1,12 +1,7 @@
 import { z } from "zod";
 
 import { catalogItemSchema } from "../catalog/schemas.ts";
-import {
-  hasNoDuplicates,
-  itemNumberSchema,
-  limitArrayLength,
-  quantitySchema,
-} from "../http/schemas.ts";
+import { hasNoDuplicates, itemNumberSchema, quantitySchema } from "../http/schemas.ts";
 import { MAX_CLOSET_ITEM_COUNT } from "../limits.ts";
 
 const MAX_BATCH_CLOSET_COUNT = 50;
@@ -86,10 +81,10 @@ export const closetItemBatchSchema = z
 
 export const saveSequenceRequestSchema = z
   .object({
-    closetItemIds: limitArrayLength(
-      z.array(z.uuid().toLowerCase()).refine(hasNoDuplicates, "Must not repeat an id"),
-      MAX_CLOSET_ITEM_COUNT,
-    ),
+    closetItemIds: z
+      .array(z.uuid().toLowerCase())
+      .max(MAX_CLOSET_ITEM_COUNT)
+      .refine(hasNoDuplicates, "Must not repeat an id"),
   })
   .meta({ id: "SaveSequenceRequest" });
 

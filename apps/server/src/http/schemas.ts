@@ -20,27 +20,16 @@ export function hasNoDuplicates(values: string[]): boolean {
   return new Set(values).size === values.length;
 }
 
-/** As `max`, which by itself validates every element of an oversized array before refusing it. */
-export function limitArrayLength<Element extends z.ZodType>(
-  arraySchema: z.ZodArray<Element>,
-  maxLength: number,
-) {
-  return z.preprocess(
-    (input) => (Array.isArray(input) ? input.slice(0, maxLength + 1) : input),
-    arraySchema.max(maxLength),
-  );
-}
-
 /** The lines of a count or an order. */
 export function createLinesSchema<Line extends z.ZodType<{ catalogItemId: string }>>(
   lineSchema: Line,
 ) {
-  const linesSchema = z
+  return z
     .array(lineSchema)
     .min(1)
+    .max(MAX_LINE_COUNT)
     .refine(
       (lines) => hasNoDuplicates(lines.map((line) => line.catalogItemId)),
       "Must not repeat a catalogItemId",
     );
-  return limitArrayLength(linesSchema, MAX_LINE_COUNT);
 }
