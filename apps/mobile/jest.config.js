@@ -15,6 +15,8 @@ const sharedOptions = {
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
     "/node_modules/@react-native/babel-preset/",
+    // Large, and already CommonJS.
+    "/node_modules/react-native/Libraries/Renderer/implementations/",
     "/node_modules/react-native-(screens|svg)/lib/commonjs/",
   ],
 };
@@ -27,7 +29,7 @@ const unitProject = {
 };
 
 function createScreenProject(platform) {
-  const caller = { name: "metro", bundler: "jest", platform };
+  const caller = { name: "metro", bundler: "jest", engine: "hermes", platform };
 
   return {
     ...sharedOptions,
@@ -55,6 +57,7 @@ function createScreenProject(platform) {
         "babel-jest",
         { presets: [["babel-preset-expo", { worklets: false }]], caller },
       ],
+      "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
     },
   };
 }

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { ADMIN, COUNTER } from "../fakes/server/fake-database";
 import { buildCloset, buildClosetItem } from "../support/builders";
-import { reviewCount, startCount, submitCount } from "../support/count-actions";
+import { startCount, submitCount } from "../support/count-actions";
 import { restartApp, startApp, switchPhone } from "../support/render-app";
 import {
   dragItem,
@@ -66,7 +66,7 @@ test("acceptance check 4: a count of 4 with par 10, max 30 and packs of 6 sugges
   const catalogItem = { ...GLOVES, packSize: 6 };
   await startCount({ closetItems: [buildClosetItem({ catalogItem, par: 10, max: 30 })] });
 
-  await reviewCount({ Gloves: 4 });
+  await submitCount({ Gloves: 4 });
 
   expect(getGroup(/^Gloves · Reorder 30 · 5 packs of 6/)).toBeOnTheScreen();
 });

@@ -8,7 +8,13 @@ import { startCount, submitCount } from "../../support/count-actions";
 import { renderApp, restartApp, setUpPhone, startApp } from "../../support/render-app";
 import { fillField, pressButton, pullToRefresh } from "../../support/screen-actions";
 import { CLOSET, CLOSET_URL, GLOVES, ICU_CLOSET, SERVER_ERROR } from "../../support/screen-data";
-import { getButton, getGroup, getHeading, listTexts } from "../../support/screen-queries";
+import {
+  getButton,
+  getGroup,
+  getHeading,
+  listTexts,
+  queryButton,
+} from "../../support/screen-queries";
 
 describe("Closet List", () => {
   test("lists Due before Upcoming, each sorted by due date", async () => {
@@ -72,6 +78,16 @@ describe("Closet List", () => {
     await pullToRefresh();
 
     expect(getButton(/^ICU Clean Supply/)).toBeOnTheScreen();
+  });
+
+  test("says that the list may be out of date until a failed refresh is retried", async () => {
+    const phone = await startApp();
+    phone.server.failNextRequest("listClosets", SERVER_ERROR);
+    await pullToRefresh();
+
+    await pressButton(/^Couldn't refresh/);
+
+    expect(queryButton(/^Couldn't refresh/)).toBeNull();
   });
 
   test("shows a skeleton until the first reply", async () => {

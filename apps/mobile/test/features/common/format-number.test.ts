@@ -16,6 +16,7 @@ test.each([
 test.each([
   [40, 10, "4 packs of 10"],
   [6, 6, "1 pack of 6"],
+  [6, 1, "Sold singly"],
 ])("formats %d units in packs of %d as %s", (quantity, packSize, expectedText) => {
   expect(formatPacks(quantity, packSize)).toBe(expectedText);
 });

@@ -98,6 +98,15 @@ describe("Review count", () => {
     ]);
   });
 
+  test("warns when the draft's last changes are not saved", async () => {
+    const phone = await startCount();
+    phone.storage.capacity = 0;
+
+    await reviewCount({ Gloves: 4 });
+
+    expect(getButton(/^Couldn't save your last changes/)).toBeOnTheScreen();
+  });
+
   test("stays open and reports it when the submit cannot be stored", async () => {
     const phone = await startCount();
     await reviewCount({ Gloves: 4 });

@@ -1,8 +1,15 @@
 import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo, FlatList, useColorScheme } from "react-native";
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  FlatList,
+  Platform,
+  useColorScheme,
+} from "react-native";
 
 import type { ClosetItem } from "@/api/generated/model";
 
+import { actAndFlush } from "../../support/act-and-flush";
 import { buildClosetItem } from "../../support/builders";
 import {
   countItems,
@@ -111,6 +118,20 @@ test("renders no other row for a key press", async () => {
   expect(oneRowRenderCount).toBeGreaterThan(0);
   expect(threeRowRenderCount).toBe(oneRowRenderCount);
 });
+
+if (Platform.OS === "android") {
+  test("is hidden by the back button, which leaves the count only when pressed again", async () => {
+    const pressBackButton = () => actAndFlush(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    await startCount();
+    await openKeypad("Gloves");
+
+    await pressBackButton();
+    expect(getButton("Save draft")).toBeOnTheScreen();
+
+    await pressBackButton();
+    expect(getButton("Resume count")).toBeOnTheScreen();
+  });
+}
 
 describe("Next", () => {
   test("skips an item that is already counted", async () => {

@@ -5,7 +5,7 @@ import type { Order } from "@/api/generated/model";
 import { ADMIN } from "../../fakes/server/fake-database";
 import { buildOrder, buildOrderLine } from "../../support/builders";
 import { COUNTED_CLOSET_OPTIONS } from "../../support/order-data";
-import { type AppOptions, startApp } from "../../support/render-app";
+import { type AppOptions, restartApp, startApp } from "../../support/render-app";
 import { openTab, pressButton, pullToRefresh } from "../../support/screen-actions";
 import {
   CLOSET,
@@ -14,6 +14,7 @@ import {
   GAUZE,
   GLOVES,
   ICU_CLOSET,
+  SERVER_ERROR,
 } from "../../support/screen-data";
 import { getButton, getHeading, listTexts, queryButton } from "../../support/screen-queries";
 
@@ -48,6 +49,26 @@ describe("Orders", () => {
     await openTab("Orders");
 
     expect(getButton(/^3 West Med Room · Approved/)).toBeOnTheScreen();
+  });
+
+  test("says that the statuses may be out of date after a failed refresh", async () => {
+    const phone = await openOrders({ orders: [buildOrder()] });
+    phone.server.failNextRequest("listOrders", SERVER_ERROR);
+
+    await pullToRefresh();
+
+    expect(getButton(/^Couldn't refresh/)).toBeOnTheScreen();
+  });
+
+  test("lists a closet whose order has an unknown result", async () => {
+    const phone = await openOrders(COUNTED_CLOSET_OPTIONS);
+    phone.server.failNextRequest("placeOrder", "lostReply");
+    await pressButton("Review order for 3 West Med Room");
+    await pressButton("Submit order");
+
+    await restartApp(phone, "/orders");
+
+    expect(getButton(/^Review order for .* Order result unknown$/)).toBeOnTheScreen();
   });
 
   test("loads the following pages", async () => {

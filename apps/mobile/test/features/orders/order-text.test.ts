@@ -1,6 +1,6 @@
 import { describeOrderStatus } from "@/features/orders/order-text";
 
-import { buildOrder } from "../../support/builders";
+import { buildOrder, buildOrderLine } from "../../support/builders";
 
 const ACKNOWLEDGED_AT = "2027-01-12T15:00:00Z";
 
@@ -17,3 +17,11 @@ test.each([
     expect(describeOrderStatus(buildOrder({ status, acknowledgedAt })).label).toBe(expectedLabel);
   },
 );
+
+test("says how many items of an approved order were rejected", () => {
+  const lines = [buildOrderLine(), buildOrderLine({ catalogItemId: "WND-1180", rejected: true })];
+
+  const { explanation } = describeOrderStatus(buildOrder({ status: "approved", lines }));
+
+  expect(explanation).toBe("Your supplier has confirmed all but 1 item.");
+});

@@ -14,9 +14,15 @@ test("has no banner when online with an empty queue", () => {
 test.each([
   [{ isOffline: true, pendingCount: 2 }, "Offline · 2 pending uploads"],
   [{ uploadStatus: "waitingForWifi", pendingCount: 1 }, "Waiting for Wi-Fi · 1 pending upload"],
-  [{ pendingCount: 1, failedCount: 1 }, "1 pending upload · 1 failed upload"],
 ] as const)("titles the banner for %j as %s", (state, expectedTitle) => {
   expect(describeBanner({ ...IDLE_STATE, ...state })?.title).toBe(expectedTitle);
+});
+
+test("puts failed uploads in the banner's title, and the rest in its message", () => {
+  expect(describeBanner({ ...IDLE_STATE, pendingCount: 2, failedCount: 1 })).toMatchObject({
+    title: "1 failed upload",
+    message: "2 pending uploads",
+  });
 });
 
 test.each([
