@@ -52,7 +52,7 @@ export const browserScanner: Scanner = { useCameraAccess, Viewfinder };
 
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, justifyContent: "flex-end", backgroundColor: "#4A4843" },
-  lit: { backgroundColor: "#8A877D" },
+  lit: { backgroundColor: "#6E6B63" },
   codes: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -24,6 +24,10 @@ export function hasErrorStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 /** Whether the server refused the request and would refuse the same request again. */
 export function isPermanentError(error: unknown): error is ApiError {
   return (

@@ -17,18 +17,18 @@ export function createHttpApi(baseUrl: string, context?: ApiContext): Api {
   const client = createHttpClient(baseUrl, context);
 
   /** A captive portal can also respond with status 200 and JSON, but not with the route's fields. */
-  function rejectForeignResponse({ config, status }: AxiosResponse<unknown>): never {
+  function rejectNonApiResponse({ config, status }: AxiosResponse<unknown>): never {
     context?.setServerReachable(false);
     throw new NetworkError(`Response to ${config.url} with status ${status} is not from the API`);
   }
 
   function readBody<Body>(response: AxiosResponse<Body>, requiredField: keyof Body): Body {
-    if (response.data[requiredField] === undefined) rejectForeignResponse(response);
+    if (response.data[requiredField] === undefined) rejectNonApiResponse(response);
     return response.data;
   }
 
   function assertNoContent(response: AxiosResponse<unknown>): void {
-    if (response.status !== 204) rejectForeignResponse(response);
+    if (response.status !== 204) rejectNonApiResponse(response);
   }
 
   async function getList<List extends { items: unknown[] }>(path: string, params?: object) {

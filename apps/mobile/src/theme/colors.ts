@@ -1,4 +1,4 @@
-import { useColorScheme } from "react-native";
+import { createContext, use } from "react";
 
 const fixedColors = {
   accent: "#FFD84A",
@@ -10,7 +10,7 @@ const fixedColors = {
   transparent: "transparent",
 };
 
-const lightColors = {
+export const lightColors = {
   ...fixedColors,
   background: "#FFFFFF",
   surface: "#F5F5F4",
@@ -36,7 +36,7 @@ const lightColors = {
 type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
-const darkColors: Colors = {
+export const darkColors: Colors = {
   ...fixedColors,
   background: "#121211",
   surface: "#1F1F1D",
@@ -70,6 +70,8 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+export const ColorsContext = createContext(lightColors);
+
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? darkColors : lightColors;
+  return use(ColorsContext);
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import {
   type AccessibilityActionEvent,
   Pressable,
@@ -42,6 +42,17 @@ export function DraggableRow({
   const colors = useColors();
   const startDrag = useReorderableDrag();
   const isDragging = useIsActive();
+  const dragTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  // A drag that starts after its touch has ended never ends, and the list stops scrolling. The timer
+  // lets the end of a brief touch, if it is already queued, cancel the drag.
+  function scheduleDrag() {
+    dragTimer.current = setTimeout(startDrag);
+  }
+
+  function cancelDrag() {
+    clearTimeout(dragTimer.current);
+  }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     onMove?.(nativeEvent.actionName === "moveUp" ? -1 : 1);
@@ -66,7 +77,9 @@ export function DraggableRow({
           aria-label={`Move ${label}`}
           accessibilityActions={MOVE_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          onPressIn={startDrag}
+          onPressIn={scheduleDrag}
+          onPressOut={cancelDrag}
+          onTouchEnd={cancelDrag}
           style={styles.handle}
         >
           <Icon name="dragHandle" color="textMuted" />

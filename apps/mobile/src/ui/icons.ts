@@ -12,7 +12,6 @@ import CameraOff01Icon from "@hugeicons/core-free-icons/CameraOff01Icon";
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
 import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
-import CloudDownloadIcon from "@hugeicons/core-free-icons/CloudDownloadIcon";
 import CloudUploadIcon from "@hugeicons/core-free-icons/CloudUploadIcon";
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
 import DeliveryTruck01Icon from "@hugeicons/core-free-icons/DeliveryTruck01Icon";
@@ -55,7 +54,6 @@ export const icons = {
   close: Cancel01Icon,
   closet: Cabinet01Icon,
   delete: Delete02Icon,
-  download: CloudDownloadIcon,
   dragHandle: DragDropVerticalIcon,
   error: AlertCircleIcon,
   hide: ViewOffSlashIcon,

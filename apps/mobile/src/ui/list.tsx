@@ -22,6 +22,8 @@ export function List<Item>({ onRefresh, ...props }: ListProps<Item>) {
 
   return (
     <FlashList
+      // Lets a hardware keyboard scroll a list that has no button.
+      tabIndex={0}
       contentContainerStyle={bottomPadding}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

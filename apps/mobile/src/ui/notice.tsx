@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { type Tone, tones, useColors } from "@/theme/colors";
@@ -21,7 +20,6 @@ interface NoticeProps extends NoticeContent {
   /** Makes the whole notice a button, marked with `actionLabel` or else a chevron. */
   onPress?: () => void;
   actionLabel?: string;
-  children?: ReactNode;
 }
 
 export function Notice({
@@ -31,7 +29,6 @@ export function Notice({
   tone = "neutral",
   onPress,
   actionLabel,
-  children,
 }: NoticeProps) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
@@ -58,7 +55,6 @@ export function Notice({
             {message}
           </Text>
         )}
-        {children}
       </SplitRow>
     </>
   );

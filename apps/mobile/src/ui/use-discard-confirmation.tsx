@@ -5,14 +5,14 @@ import { ConfirmationSheet } from "./confirmation-sheet";
 
 /**
  * Asks before the screen is left while `hasChanges` is true. Render `discardSheet`, and call
- * `allowLeaving` before navigating away after a save.
+ * `disableNavigationGuard` before navigating away after a save.
  */
 export function useDiscardConfirmation(hasChanges: boolean) {
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const [isLeaving, setIsLeaving] = useState(false);
   const disablePrevention = usePreventRemove(hasChanges && !isLeaving, setBlockedNavigation);
 
-  function allowLeaving() {
+  function disableNavigationGuard() {
     setIsLeaving(true);
     disablePrevention();
   }
@@ -33,5 +33,5 @@ export function useDiscardConfirmation(hasChanges: boolean) {
       onCancel={() => setBlockedNavigation(null)}
     />
   );
-  return { discardSheet, allowLeaving };
+  return { discardSheet, disableNavigationGuard };
 }

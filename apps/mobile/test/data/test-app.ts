@@ -71,7 +71,7 @@ export function createTestApp(services = createTestServices()) {
 
     async submitGloves(quantity: number): Promise<string> {
       const sessionId = await countGloves(quantity);
-      await getScope().countActions.submit(sessionId, CLOSET_ITEMS);
+      await getScope().countActions.submitDraft(sessionId, CLOSET_ITEMS);
       await flushPromises();
       return sessionId;
     },

@@ -21,7 +21,7 @@ import type { DataServices } from "@/services/services";
 
 export type AuthState =
   | { status: "loading" }
-  | { status: "signedOut"; expired: { email: string; waitingCount: number } | null }
+  | { status: "signedOut"; expired: { email: string; pendingCount: number } | null }
   | { status: "signedIn"; user: User; account: Account };
 
 export interface SignIn {
@@ -93,8 +93,8 @@ export function createAuthController(services: DataServices) {
   async function expireAuthSession(authSession: StoredAuthSession): Promise<void> {
     const { id: userId, email } = authSession.user;
     const { counts } = getCurrentSignIn()?.scope ?? (await openUserStores(services, userId));
-    const waitingCount = counts.store.getState().sessions.filter(isPendingUpload).length;
-    await closeScope({ status: "signedOut", expired: { email, waitingCount } });
+    const pendingCount = counts.store.getState().sessions.filter(isPendingUpload).length;
+    await closeScope({ status: "signedOut", expired: { email, pendingCount } });
     // If this fails, the next start finds the same expired tokens and ends here again.
     await writeAuthSession(secureStore, { ...authSession, tokens: null }).catch(noop);
   }

@@ -33,6 +33,10 @@ export function useCurrentUser(): { user: User; account: Account } {
   return useSignIn(useShallow(({ authSession: { user, account } }) => ({ user, account })));
 }
 
+export function useIsAdmin(): boolean {
+  return useCurrentUser().user.role === "admin";
+}
+
 /** For the hooks in `data/`. Screens use those hooks instead. */
 export function useUserScope(): UserScope {
   return useSignIn((signIn) => signIn.scope);

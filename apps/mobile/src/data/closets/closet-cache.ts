@@ -10,6 +10,9 @@ import type {
 } from "@/api/generated/model";
 import type { QueryPersister } from "@/data/queries/query-persister";
 
+/** Marks a list that the phone has changed. It matches no server version, so a refresh replaces it. */
+export const LOCAL_LIST_VERSION = "local";
+
 export type ClosetCache = ReturnType<typeof createClosetCache>;
 
 export function createClosetCache(api: Api, queryClient: QueryClient, persister: QueryPersister) {
@@ -46,7 +49,7 @@ export function createClosetCache(api: Api, queryClient: QueryClient, persister:
     { lastCountedAt, nextDueDate }: SubmitCountResult,
   ) {
     await persister.updateData(listQuery.queryKey, (list) => ({
-      ...list,
+      version: LOCAL_LIST_VERSION,
       items: list.items.map((closet) =>
         closet.id === closetId ? { ...closet, lastCountedAt, nextDueDate } : closet,
       ),

@@ -10,6 +10,7 @@ import type {
   UpdateParLevelsRequest,
 } from "@/api/generated/model";
 import { useUserScope } from "@/data/auth/hooks";
+import { LOCAL_LIST_VERSION } from "@/data/closets/closet-cache";
 import { applySequence } from "@/data/closets/pending-sequences";
 import { findClosetRecord } from "@/data/storage/closet-record-store";
 
@@ -35,6 +36,17 @@ export function useClosetItems(closetId: string) {
     [sequence],
   );
   return useQuery({ ...closets.getItemsQuery(closetId), select }, queryClient);
+}
+
+/** False from the upload or discovery of a newer count until its quantities have been loaded. */
+export function useAreClosetItemsCurrent(closetId: string): boolean {
+  const { closets, queryClient } = useUserScope();
+  const closetList = useQuery(closets.listQuery, queryClient).data;
+  const itemList = useQuery(closets.getItemsQuery(closetId), queryClient).data;
+  const closet = closetList?.items.find(({ id }) => id === closetId);
+  return (
+    closetList?.version !== LOCAL_LIST_VERSION && itemList?.itemsVersion === closet?.itemsVersion
+  );
 }
 
 /** The returned function resolves when the request has ended, also if it failed. */

@@ -1,4 +1,4 @@
-import { useCurrentUser } from "@/data/auth/hooks";
+import { useIsAdmin } from "@/data/auth/hooks";
 import { usePagedQuery, useStoredQuery } from "@/data/queries/hooks";
 
 /** `data` holds the closet's submitted counts, newest first. */
@@ -8,7 +8,7 @@ export function useCountHistory(closetId: string) {
 
 /** Only admins may read item history. For a counter, the query is disabled and has no `data`. */
 export function useItemHistory(closetId: string) {
-  const isAdmin = useCurrentUser().user.role === "admin";
+  const isAdmin = useIsAdmin();
   return useStoredQuery(
     ["item-history", closetId],
     (api) => api.listItemHistory(closetId),

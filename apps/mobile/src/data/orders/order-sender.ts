@@ -1,7 +1,7 @@
 import { noop } from "@tanstack/react-query";
 
 import type { Api } from "@/api/api";
-import { ApiError, isPermanentError, NetworkError } from "@/api/errors";
+import { hasErrorCode, isPermanentError, NetworkError } from "@/api/errors";
 import type { Order, PlaceOrderRequest } from "@/api/generated/model";
 import type { ConnectionStore } from "@/data/connection/connection-store";
 import type { UnresolvedOrder, UnresolvedOrderStore } from "@/data/orders/unresolved-orders";
@@ -25,10 +25,7 @@ function buildOrderRequest({ lines, ...order }: UnresolvedOrder): PlaceOrderRequ
 
 /** Whether `error` proves that the server did not record the order. */
 function isOrderRefusal(error: unknown): boolean {
-  return (
-    (error instanceof ApiError && error.code === "storefront_unavailable") ||
-    isPermanentError(error)
-  );
+  return hasErrorCode(error, "storefront_unavailable") || isPermanentError(error);
 }
 
 export function createOrderSender({
@@ -61,7 +58,9 @@ export function createOrderSender({
       await markResolved();
       return order;
     } catch (error) {
-      if (isOrderRefusal(error)) await markResolved();
+      // The server checks the role before the id, so a 403 says nothing about an earlier attempt.
+      const isInconclusive = storedOrder !== null && hasErrorCode(error, "forbidden");
+      if (isOrderRefusal(error) && !isInconclusive) await markResolved();
       throw error;
     }
   }

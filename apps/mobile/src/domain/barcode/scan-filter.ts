@@ -1,4 +1,6 @@
 import type { Scan } from "./barcode-format";
+import { getProductKey } from "./product-key";
+import { isSecondaryCode } from "./secondary-code";
 
 type ScanFilter = (scans: readonly Scan[], timestampMs: number) => Scan[];
 
@@ -28,4 +30,13 @@ export function createScanFilter(previousScanText?: string): ScanFilter {
     }
     return newScans;
   };
+}
+
+/** Of codes that come into view together, returns the one most likely to identify the product. */
+export function selectProductScan(scans: readonly Scan[]): Scan | undefined {
+  return (
+    scans.find(({ text, format }) => getProductKey(text, format) !== null) ??
+    scans.find(({ text, format }) => !isSecondaryCode(text, format)) ??
+    scans[0]
+  );
 }

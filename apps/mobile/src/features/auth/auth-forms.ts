@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { ApiError, NetworkError } from "@/api/errors";
+import { hasErrorCode, NetworkError } from "@/api/errors";
 import {
   setPasswordBodyInvitationCodeMax,
   setPasswordBodyPasswordMax,
@@ -38,10 +38,6 @@ export const setPasswordSchema = z.object({
     .max(setPasswordBodyInvitationCodeMax, INVALID_CODE_MESSAGE),
   password: passwordSchema.min(setPasswordBodyPasswordMin, PASSWORD_HINT),
 });
-
-export function hasErrorCode(error: unknown, code: string): boolean {
-  return error instanceof ApiError && error.code === code;
-}
 
 export function getAuthErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) return "Can't reach Parline. Check your connection.";

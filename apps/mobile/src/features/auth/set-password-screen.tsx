@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useLocalSearchParams } from "expo-router";
 import { useForm, useFormState } from "react-hook-form";
 
+import { hasErrorCode } from "@/api/errors";
 import { useAuthActions } from "@/data/auth/hooks";
 import { Button } from "@/ui/button";
 import { FieldError } from "@/ui/field-error";
@@ -9,7 +10,7 @@ import { PageTitle } from "@/ui/page-title";
 import { Screen } from "@/ui/screen";
 import { ScreenHeader } from "@/ui/screen-header";
 
-import { getAuthErrorMessage, hasErrorCode, PASSWORD_HINT, setPasswordSchema } from "./auth-forms";
+import { getAuthErrorMessage, PASSWORD_HINT, setPasswordSchema } from "./auth-forms";
 import { FormField } from "./form-field";
 import { FormScrollView } from "./form-scroll-view";
 

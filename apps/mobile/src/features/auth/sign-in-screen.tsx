@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useForm, useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import { hasErrorCode } from "@/api/errors";
 import { useAuthActions, useAuthState } from "@/data/auth/hooks";
 import { formatCount } from "@/features/common/format-number";
 import { spacing, touchTargets } from "@/theme/tokens";
@@ -14,13 +15,13 @@ import { PageTitle } from "@/ui/page-title";
 import { Screen } from "@/ui/screen";
 import { Text } from "@/ui/text";
 
-import { getAuthErrorMessage, hasErrorCode, signInSchema } from "./auth-forms";
+import { getAuthErrorMessage, signInSchema } from "./auth-forms";
 import { FormField } from "./form-field";
 import { FormScrollView } from "./form-scroll-view";
 
-function getExpiryMessage(waitingCount: number): string {
-  return waitingCount > 0
-    ? `Sign in again to upload ${formatCount(waitingCount, "count")} saved on this phone.`
+function getExpiryMessage(pendingCount: number): string {
+  return pendingCount > 0
+    ? `Sign in again to upload ${formatCount(pendingCount, "count")} saved on this phone.`
     : "Sign in again to continue.";
 }
 
@@ -64,7 +65,7 @@ export function SignInScreen() {
             tone="warning"
             icon="clock"
             title="Your sign-in expired"
-            message={getExpiryMessage(expired.waitingCount)}
+            message={getExpiryMessage(expired.pendingCount)}
           />
         )}
         <FormField

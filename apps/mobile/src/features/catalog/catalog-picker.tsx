@@ -40,7 +40,7 @@ export function CatalogPicker({
   onClose,
 }: CatalogPickerProps) {
   const [query, setQuery] = useState(initialQuery);
-  const [isScanning, setIsScanning] = useState(false);
+  const [mode, setMode] = useState<"searching" | "scanning" | "scanned">("searching");
   const [debouncedQuery] = useDebounce(query.trim(), SEARCH_DELAY_MS);
   const searchQuery = useCatalogSearch(debouncedQuery);
 
@@ -50,7 +50,7 @@ export function CatalogPicker({
   }
 
   function handleScannedItem(item: CatalogItem, scanText: string) {
-    setIsScanning(false);
+    setMode("scanned");
     // The item's row says why it cannot be selected.
     if (getUnavailableReason?.(item)) setQuery(item.id);
     else onSelect(item, scanText);
@@ -76,8 +76,8 @@ export function CatalogPicker({
     );
   }
 
-  if (isScanning) {
-    return <CatalogScanner onFound={handleScannedItem} onClose={() => setIsScanning(false)} />;
+  if (mode === "scanning") {
+    return <CatalogScanner onFound={handleScannedItem} onClose={() => setMode("searching")} />;
   }
   return (
     <Screen>
@@ -89,12 +89,17 @@ export function CatalogPicker({
             icon="barcode"
             label="Scan barcode"
             background="surface"
-            onPress={() => setIsScanning(true)}
+            onPress={() => setMode("scanning")}
           />
         }
       />
       <Section>
-        <SearchInput label="Search catalog" value={query} onChange={setQuery} autoFocus />
+        <SearchInput
+          label="Search catalog"
+          value={query}
+          onChange={setQuery}
+          autoFocus={mode === "searching"}
+        />
         <OfflineBanner detail="Searching the saved catalog" />
       </Section>
       <KeyboardArea>

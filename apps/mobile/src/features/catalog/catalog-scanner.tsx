@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import type { CatalogItem } from "@/api/generated/model";
 import { LookupPanel } from "@/features/scan/lookup-panel";
 import { ScannerView } from "@/features/scan/scanner-view";
@@ -9,6 +11,7 @@ interface CatalogScannerProps {
 }
 
 export function CatalogScanner({ onFound, onClose }: CatalogScannerProps) {
+  const [isTorchOn, setIsTorchOn] = useState(false);
   const { lookupStatus, startLookup, resetLookup } = useScanLookup(onFound);
   return (
     <ScannerView
@@ -16,6 +19,8 @@ export function CatalogScanner({ onFound, onClose }: CatalogScannerProps) {
       onScan={(scan) => void startLookup(scan)}
       onClose={onClose}
       manualAction={{ label: "Search by name", onPress: onClose }}
+      isTorchOn={isTorchOn}
+      onTorchChange={setIsTorchOn}
       resultPanel={
         lookupStatus && (
           <LookupPanel status={lookupStatus} onDismiss={resetLookup} onSearch={onClose} />

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 
 import type { Closet } from "@/api/generated/model";
+import { useIsAdmin } from "@/data/auth/hooks";
 import { formatDay } from "@/features/common/format-date";
 import { formatProgress } from "@/features/common/format-number";
 import { joinDetails } from "@/features/common/join-details";
 import type { Calendar } from "@/features/common/use-calendar";
-import { useIsAdmin } from "@/features/common/use-is-admin";
 import { ActionTiles } from "@/ui/action-tiles";
 import type { IconName } from "@/ui/icons";
 import { ListRow } from "@/ui/list-row";

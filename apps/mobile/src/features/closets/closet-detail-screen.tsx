@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from "expo-router";
 
+import { useIsAdmin } from "@/data/auth/hooks";
 import { useRefreshClosets } from "@/data/closets/hooks";
 import { useCountSelector } from "@/data/counts/hooks";
 import { getClosetStatus } from "@/domain/closet-status";
 import type { ClosetScreenProps } from "@/features/common/closet-loader";
 import { useCalendar } from "@/features/common/use-calendar";
-import { useIsAdmin } from "@/features/common/use-is-admin";
 import { Chip, type ChipProps } from "@/ui/chip";
 import { EmptyState } from "@/ui/empty-state";
 import { List } from "@/ui/list";

@@ -13,11 +13,18 @@ export function ClosetItemRow({ item, onPress }: { item: ClosetItem; onPress?: (
   const { catalogItem, par, max, lastQuantity } = item;
   const isLow = catalogItem.active && isAtOrBelowPar(item, lastQuantity);
   const levels = catalogItem.active ? formatParLevels(item) : "Discontinued";
+  const details = [getUnitName(catalogItem.unitOfMeasure), levels];
   const stock = lastQuantity === null ? "Not counted" : `${lastQuantity} on hand`;
 
   return (
     <ListRow
-      accessibilityLabel={joinDetails(catalogItem.description, levels, stock, isLow && "Low")}
+      accessibilityLabel={joinDetails(
+        catalogItem.description,
+        catalogItem.id,
+        ...details,
+        isLow && "Low",
+        stock,
+      )}
       onPress={onPress}
       trailing={
         lastQuantity === null ? (
@@ -30,10 +37,7 @@ export function ClosetItemRow({ item, onPress }: { item: ClosetItem; onPress?: (
       }
     >
       <Text color={catalogItem.active ? "text" : "textMuted"}>{catalogItem.description}</Text>
-      <ItemCaption
-        itemNumber={catalogItem.id}
-        details={[getUnitName(catalogItem.unitOfMeasure), levels]}
-      />
+      <ItemCaption itemNumber={catalogItem.id} details={details} />
     </ListRow>
   );
 }

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
+import { useIsAdmin } from "@/data/auth/hooks";
 import type { ClosetScreenProps } from "@/features/common/closet-loader";
 import { formatCount } from "@/features/common/format-number";
 import { OfflineBanner } from "@/features/common/offline-banner";
 import { useAlreadyCountedMessage } from "@/features/common/use-already-counted-message";
 import type { Calendar } from "@/features/common/use-calendar";
-import { useIsAdmin } from "@/features/common/use-is-admin";
 import { useParRecommendations } from "@/features/par-levels/use-par-recommendations";
 import { spacing, touchTargets } from "@/theme/tokens";
 import { Button } from "@/ui/button";
@@ -44,7 +44,6 @@ export function ClosetOverview({
       {/* Below the actions, which must not move when the history arrives. */}
       {recommendationCount > 0 && (
         <View style={styles.recommendations}>
-          {" "}
           <Notice
             tone="accent"
             icon="idea"

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 
+import { useIsAdmin } from "@/data/auth/hooks";
 import { useCountSession } from "@/data/counts/hooks";
 import { useCalendar } from "@/features/common/use-calendar";
-import { useIsAdmin } from "@/features/common/use-is-admin";
 import { useCountContext } from "@/features/count/count-context";
 import { BottomBar } from "@/ui/bottom-bar";
 import { Button } from "@/ui/button";

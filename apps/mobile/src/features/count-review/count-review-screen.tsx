@@ -27,7 +27,7 @@ export function CountReviewScreen() {
   const [itemToLink, setItemToLink] = useState<CatalogItem | null>(null);
   const hasCountedLine = summary.counted.length > 0;
 
-  function countItem(catalogItemId: string) {
+  function navigateToItem(catalogItemId: string) {
     view.jumpToItem(catalogItemId);
     router.dismissTo(`/counts/${sessionId}`);
   }
@@ -35,7 +35,7 @@ export function CountReviewScreen() {
   function renderEntry(entry: ReviewEntry) {
     switch (entry.kind) {
       case "uncounted":
-        return <UncountedRow item={entry.item} onCount={() => countItem(entry.item.id)} />;
+        return <UncountedRow item={entry.item} onCount={() => navigateToItem(entry.item.id)} />;
       case "showAllUncounted":
         return (
           <Button
@@ -68,7 +68,7 @@ export function CountReviewScreen() {
                 key={outlier.closetItem.id}
                 {...describeOutlier(outlier)}
                 actionLabel="Recount"
-                onPress={() => countItem(outlier.closetItem.catalogItemId)}
+                onPress={() => navigateToItem(outlier.closetItem.catalogItemId)}
               />
             ))}
             {hasCountedLine && summary.suggestions.length === 0 && (

@@ -1,11 +1,11 @@
 import type { CatalogItem } from "@/api/generated/model";
+import { useIsAdmin } from "@/data/auth/hooks";
 import type { CountedRow, ReorderSuggestion } from "@/domain/count-summary";
 import { getUnitName } from "@/domain/unit-of-measure";
 import { formatParLevels } from "@/features/common/format-item";
 import { formatNumber, formatPacks } from "@/features/common/format-number";
 import { ItemCaption } from "@/features/common/item-caption";
 import { joinDetails } from "@/features/common/join-details";
-import { useIsAdmin } from "@/features/common/use-is-admin";
 import { Button } from "@/ui/button";
 import { ListRow } from "@/ui/list-row";
 import { RowValue } from "@/ui/row-value";
@@ -14,7 +14,7 @@ import { Text } from "@/ui/text";
 export function UncountedRow({ item, onCount }: { item: CatalogItem; onCount: () => void }) {
   return (
     <ListRow
-      accessibilityLabel={`Count ${item.description}`}
+      accessibilityLabel={joinDetails(item.description, "Count")}
       hasChevron
       onPress={onCount}
       trailing={

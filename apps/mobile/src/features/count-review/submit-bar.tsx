@@ -14,7 +14,7 @@ import { useUploadDelay } from "./use-upload-delay";
 export function SubmitBar({ canSubmit }: { canSubmit: boolean }) {
   const { sessionId, closetItems, view } = useCountContext();
   const { haptics } = useServices();
-  const { submit } = useCountActions();
+  const { submitDraft } = useCountActions();
   const getSession = useGetCountSession();
   const uploadDelay = useUploadDelay();
   const hint = canSubmit ? uploadDelay : "Count at least one item to submit.";
@@ -22,7 +22,10 @@ export function SubmitBar({ canSubmit }: { canSubmit: boolean }) {
   function handleSubmit() {
     // Only the draft knows the order in which its lines were counted.
     view.setState({ suggestedSequence: suggestSequence(closetItems, getSession(sessionId).lines) });
-    return submit(sessionId, closetItems).then(() => haptics.play("success"), showStorageError);
+    return submitDraft(sessionId, closetItems).then(
+      () => haptics.play("success"),
+      showStorageError,
+    );
   }
 
   return (

@@ -2,12 +2,12 @@ import { useState } from "react";
 
 import type { CatalogItem, Closet } from "@/api/generated/model";
 import { submitCountBodyLinesMax } from "@/api/generated/schemas";
+import { useIsAdmin } from "@/data/auth/hooks";
 import { useCountActions } from "@/data/counts/hooks";
 import type { CountRow } from "@/domain/count-session";
 import { CatalogPicker } from "@/features/catalog/catalog-picker";
 import { LinkItemSheet } from "@/features/catalog/link-item-sheet";
 import { formatCount } from "@/features/common/format-number";
-import { useIsAdmin } from "@/features/common/use-is-admin";
 import { Overlay } from "@/ui/overlay";
 import { showToast } from "@/ui/toast";
 

@@ -33,6 +33,7 @@ export function CountScanner({ rows, closets, onAddItem }: CountScannerProps) {
   const { haptics } = useServices();
   const { startDraft } = useCountActions();
   const previousScanText = useCountView((state) => state.activeScanText);
+  const isTorchOn = useCountView((state) => state.isTorchOn);
   const [decision, setDecision] = useState<Decision | null>(null);
   const { lookupStatus, startLookup, resetLookup } = useScanLookup((item, scanText) =>
     setDecision({ kind: "addItem", item, scanText }),
@@ -107,6 +108,8 @@ export function CountScanner({ rows, closets, onAddItem }: CountScannerProps) {
       onClose={view.closeOverlay}
       manualAction={{ label: "Search by name", onPress: openCatalog }}
       previousScanText={previousScanText ?? undefined}
+      isTorchOn={isTorchOn}
+      onTorchChange={(isOn) => view.setState({ isTorchOn: isOn })}
       resultPanel={renderResultPanel()}
     />
   );

@@ -16,6 +16,7 @@ export interface CountViewState {
    */
   hiddenItemIds: ReadonlySet<string> | null;
   overlay: "scanner" | "catalog" | null;
+  isTorchOn: boolean;
   /** Closet item ids in the order they were counted, offered after the submit. */
   suggestedSequence: string[] | null;
 }
@@ -30,6 +31,7 @@ export function createCountViewStore() {
     query: null,
     hiddenItemIds: null,
     overlay: null,
+    isTorchOn: false,
     suggestedSequence: null,
   }));
 

@@ -14,7 +14,7 @@ import { Screen } from "@/ui/screen";
 import { ScreenHeader } from "@/ui/screen-header";
 import { useDiscardConfirmation } from "@/ui/use-discard-confirmation";
 
-import { LockedOrder } from "./locked-order";
+import { LockedOrder, type LockPhase } from "./locked-order";
 import { OrderFormList } from "./order-form-list";
 import { OrderTotals } from "./order-totals";
 import { useOrderForm } from "./use-order-form";
@@ -35,14 +35,20 @@ export function OrderEditor({
 }: OrderEditorProps) {
   const form = useOrderForm(draft.lines, purchaseOrderNumber ?? "");
   const unresolvedOrder = useUnresolvedOrder(closet.id);
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(
+  const { discardSheet, disableNavigationGuard } = useDiscardConfirmation(
     form.hasChanges && !unresolvedOrder,
   );
-  const { error, repeatOrder, isSending, submitOrder, sendOrder, cancelRepeatOrder } =
+  const { error, checkedOrder, repeatOrder, isSending, submitOrder, sendOrder, cancelRepeatOrder } =
     useOrderSubmission(closet, (order) => {
-      allowLeaving();
+      disableNavigationGuard();
       router.replace(`/orders/${order.id}`);
     });
+  const lockedOrder = unresolvedOrder ?? checkedOrder;
+
+  function getLockPhase(): LockPhase {
+    if (checkedOrder) return "checking";
+    return isSending ? "sending" : "resultUnknown";
+  }
 
   function handleSubmit() {
     Keyboard.dismiss();
@@ -57,12 +63,13 @@ export function OrderEditor({
   return (
     <Screen>
       <ScreenHeader title="Review order" />
-      {unresolvedOrder ? (
+      {lockedOrder ? (
         <LockedOrder
           closetName={closet.name}
-          order={unresolvedOrder}
-          isSending={isSending}
-          onRetry={() => sendOrder(unresolvedOrder)}
+          order={lockedOrder}
+          phase={getLockPhase()}
+          error={error}
+          onRetry={() => sendOrder(lockedOrder)}
         />
       ) : (
         <>

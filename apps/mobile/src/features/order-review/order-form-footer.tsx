@@ -29,7 +29,10 @@ export function OrderFormFooter({ form, closetItems, discontinuedItems }: OrderF
 
   function addItem(item: CatalogItem) {
     const closetItem = closetItems.find(({ catalogItemId }) => catalogItemId === item.id);
-    form.addItem(item, closetItem?.lastQuantity ?? null);
+    form.setQuantity(
+      { catalogItem: item, onHandQuantity: closetItem?.lastQuantity ?? null },
+      item.packSize,
+    );
     closePicker();
   }
 

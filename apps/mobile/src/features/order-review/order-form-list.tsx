@@ -50,7 +50,7 @@ export function OrderFormList({
           line={line}
           openOrderedItem={findOpenOrderedItem(orderedItems, line.catalogItem.id)}
           calendar={calendar}
-          onChange={(quantity) => form.setQuantity(line.catalogItem.id, quantity)}
+          onChange={(quantity) => form.setQuantity(line, quantity)}
         />
       )}
       ListHeaderComponent={

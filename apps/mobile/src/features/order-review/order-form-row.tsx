@@ -38,7 +38,7 @@ export function OrderFormRow({ line, openOrderedItem, calendar, onChange }: Orde
     onChange(roundUpToPacks(addToQuantity(quantity, direction * packSize), packSize));
   }
 
-  function showWholePacks() {
+  function roundTypedQuantity() {
     if (typedQuantity !== quantity) onChange(quantity);
   }
 
@@ -51,7 +51,7 @@ export function OrderFormRow({ line, openOrderedItem, calendar, onChange }: Orde
             value={typedQuantity}
             onChange={onChange}
             onStep={handleStep}
-            onBlur={showWholePacks}
+            onBlur={roundTypedQuantity}
           />
         }
       >

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
 
 import type { OrderedItem } from "@/api/generated/model";
-import { useOrder, useOrderedItems } from "@/data/orders/hooks";
+import { useAreClosetItemsCurrent, useClosets } from "@/data/closets/hooks";
+import { useOrder, useOrderedItems, useUnresolvedOrder } from "@/data/orders/hooks";
 import { createDraftFromOrder, createOrderDraft } from "@/domain/order-draft";
 import type { ClosetScreenProps } from "@/features/common/closet-loader";
 import { QueryFallback } from "@/features/common/query-fallback";
@@ -35,6 +37,20 @@ export function OrderReviewScreen({ closet, closetItems }: ClosetScreenProps) {
   const orderedItems = useOrderedItems(closet.id).data ?? [];
   const props = { closet, closetItems, orderedItems };
 
+  const closetsQuery = useClosets();
+  const hasUnresolvedOrder = useUnresolvedOrder(closet.id) !== null;
+  const areItemsCurrent = useAreClosetItemsCurrent(closet.id);
+  // Waits for the latest count's quantities, but only once: unmounting the editor would lose edits.
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && (areItemsCurrent || hasUnresolvedOrder)) setIsReady(true);
+
+  if (!isReady) {
+    return (
+      <StatusScreen title="Review order">
+        <QueryFallback query={closetsQuery} subject="the latest count" />
+      </StatusScreen>
+    );
+  }
   if (failedOrderId) return <FailedOrderReview {...props} orderId={failedOrderId} />;
   return <OrderEditor {...props} draft={createOrderDraft(closet, closetItems, orderedItems)} />;
 }

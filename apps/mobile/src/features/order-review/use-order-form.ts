@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import type { CatalogItem } from "@/api/generated/model";
 import type { OrderDraftLine } from "@/domain/order-draft";
 import { roundUpToPacks } from "@/domain/reorder-quantity";
 
@@ -11,42 +10,39 @@ export interface OrderFormLine extends OrderDraftLine {
 
 export type OrderForm = ReturnType<typeof useOrderForm>;
 
-/** Holds only the admin's edits, so that refreshed `prefilledLines` show without losing them. */
+/** Holds only the lines that the admin edited or added. A refresh can change only the others. */
 export function useOrderForm(
   prefilledLines: readonly OrderDraftLine[],
   initialPurchaseOrderNumber: string,
 ) {
-  const [typedQuantities, setTypedQuantities] = useState(new Map<string, number | null>());
-  const [addedLines, setAddedLines] = useState<OrderDraftLine[]>([]);
+  const [editedLines, setEditedLines] = useState(new Map<string, OrderFormLine>());
   const [purchaseOrderNumber, setPurchaseOrderNumber] = useState(initialPurchaseOrderNumber);
 
-  const addedItemIds = new Set(addedLines.map((line) => line.catalogItem.id));
-  const lines = [
-    ...prefilledLines.filter((line) => !addedItemIds.has(line.catalogItem.id)),
-    ...addedLines,
-  ].map((line): OrderFormLine => {
-    const { id, packSize } = line.catalogItem;
-    const typedQuantity = typedQuantities.get(id);
-    if (typedQuantity === undefined) return { ...line, typedQuantity: line.quantity };
-    return { ...line, typedQuantity, quantity: roundUpToPacks(typedQuantity ?? 0, packSize) };
-  });
+  const linesByItemId = new Map<string, OrderFormLine>([
+    ...prefilledLines.map(
+      (line) => [line.catalogItem.id, { ...line, typedQuantity: line.quantity }] as const,
+    ),
+    ...editedLines,
+  ]);
+  const lines = [...linesByItemId.values()];
+
+  /** Adds the line if the order lacks it. */
+  function setQuantity(
+    { catalogItem, onHandQuantity }: Omit<OrderDraftLine, "quantity">,
+    typedQuantity: number | null,
+  ) {
+    const quantity = roundUpToPacks(typedQuantity ?? 0, catalogItem.packSize);
+    const line = { catalogItem, onHandQuantity, typedQuantity, quantity };
+    setEditedLines((previousLines) => new Map(previousLines).set(catalogItem.id, line));
+  }
 
   return {
     lines,
     /** A line set to 0 stays on screen and is not ordered. */
     orderedLines: lines.filter((line) => line.quantity > 0),
     purchaseOrderNumber,
-    hasChanges:
-      typedQuantities.size > 0 ||
-      addedLines.length > 0 ||
-      purchaseOrderNumber !== initialPurchaseOrderNumber,
+    hasChanges: editedLines.size > 0 || purchaseOrderNumber !== initialPurchaseOrderNumber,
     setPurchaseOrderNumber,
-    setQuantity: (catalogItemId: string, quantity: number | null) =>
-      setTypedQuantities((quantities) => new Map(quantities).set(catalogItemId, quantity)),
-    addItem: (catalogItem: CatalogItem, onHandQuantity: number | null) =>
-      setAddedLines([
-        ...addedLines,
-        { catalogItem, quantity: catalogItem.packSize, onHandQuantity },
-      ]),
+    setQuantity,
   };
 }

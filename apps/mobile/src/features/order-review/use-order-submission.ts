@@ -1,12 +1,13 @@
 import { useState } from "react";
 
-import { ApiError } from "@/api/errors";
+import { hasErrorCode } from "@/api/errors";
 import type { Closet, Order } from "@/api/generated/model";
 import { useTransferBlocker } from "@/data/connection/hooks";
 import { useOrderedItems, usePlaceOrder } from "@/data/orders/hooks";
 import type { OrderInput } from "@/data/orders/order-sender";
 import { findOpenOrderedItem, isLater } from "@/domain/order-draft";
 import { formatCount } from "@/features/common/format-number";
+import { useIsMounted } from "@/features/common/use-is-mounted";
 
 /** An order that may double another one, held until the admin confirms it. */
 interface RepeatOrder {
@@ -27,11 +28,13 @@ export function useOrderSubmission(closet: Closet, onPlaced: (order: Order) => v
   const placeOrder = usePlaceOrder();
   const orderedItemsQuery = useOrderedItems(closet.id);
   const hasNetwork = useTransferBlocker() !== "offline";
+  const isMounted = useIsMounted();
+  const [checkedOrder, setCheckedOrder] = useState<OrderInput | null>(null);
   const [repeatOrder, setRepeatOrder] = useState<RepeatOrder | null>(null);
   const [error, setError] = useState<Error | null>(null);
 
   function handleError(requestError: Error, input: OrderInput) {
-    if (requestError instanceof ApiError && requestError.code === "order_already_placed") {
+    if (hasErrorCode(requestError, "order_already_placed")) {
       setRepeatOrder({
         title: "This count already has an order",
         message: "If you submit this one too, both will ship.",
@@ -51,7 +54,11 @@ export function useOrderSubmission(closet: Closet, onPlaced: (order: Order) => v
   /** Checks the open orders again first: a colleague may have ordered since this screen opened. */
   async function submitOrder(input: OrderInput) {
     if (!hasNetwork) return sendOrder(input);
+    setCheckedOrder(input);
     const { data: orderedItems = [], error: checkError } = await orderedItemsQuery.refetch();
+    // Leaving the screen during the check abandons the order.
+    if (!isMounted()) return;
+    setCheckedOrder(null);
     if (checkError) return setError(checkError);
 
     const repeatedLines = input.lines.flatMap(({ catalogItem }) => {
@@ -75,6 +82,8 @@ export function useOrderSubmission(closet: Closet, onPlaced: (order: Order) => v
 
   return {
     error,
+    /** The order that waits for the check of open orders. */
+    checkedOrder,
     repeatOrder,
     // Stays true after a success, so that a tap while the screen closes sends nothing.
     isSending: placeOrder.isPending || placeOrder.isSuccess,

@@ -15,10 +15,11 @@ export function ClosetToOrderRow({ closet, calendar }: { closet: Closet; calenda
   const countTime = lastCountedAt
     ? `Counted ${formatTimeOrDay(lastCountedAt, calendar)}`
     : "Never counted";
+  const detail = joinDetails(countTime, lastCount?.countedByName);
 
   return (
     <ListRow
-      accessibilityLabel={joinDetails(`Review order for ${name}`, warning)}
+      accessibilityLabel={joinDetails(name, detail, warning, "Review order")}
       hasChevron
       onPress={() => router.navigate(`/closets/${id}/new-order`)}
       trailing={
@@ -29,7 +30,7 @@ export function ClosetToOrderRow({ closet, calendar }: { closet: Closet; calenda
     >
       <Text font="medium">{name}</Text>
       <Text size="caption" color="textMuted">
-        {joinDetails(countTime, lastCount?.countedByName)}
+        {detail}
       </Text>
       {warning && <Chip label={warning} tone="warning" icon="alert" isBelowText />}
     </ListRow>

@@ -28,6 +28,7 @@ export function OrderList({ closet, children }: OrderListProps) {
   const ordersQuery = useOrders(closet?.id);
   const refreshClosets = useRefreshClosets();
   useRefetchOnFocus(ordersQuery.refetch);
+  useRefetchOnFocus(refreshClosets);
 
   return (
     <SectionedList

@@ -33,7 +33,7 @@ function ItemSettingsForm({ closet, item }: { closet: Closet; item: ClosetItem }
   const { catalogItem } = item;
   const form = useParLevelsForm(item);
   const updateParLevels = useUpdateParLevels();
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(form.hasChanges);
+  const { discardSheet, disableNavigationGuard } = useDiscardConfirmation(form.hasChanges);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const details = [formatPackaging(catalogItem), !catalogItem.active && "Discontinued"];
 
@@ -42,7 +42,7 @@ function ItemSettingsForm({ closet, item }: { closet: Closet; item: ClosetItem }
   }
 
   function leaveScreen() {
-    allowLeaving();
+    disableNavigationGuard();
     navigateBack();
   }
 

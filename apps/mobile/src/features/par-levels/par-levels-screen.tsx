@@ -10,6 +10,7 @@ import { ItemCaption } from "@/features/common/item-caption";
 import { joinDetails } from "@/features/common/join-details";
 import { Chip } from "@/ui/chip";
 import { EmptyState } from "@/ui/empty-state";
+import { KeyboardArea } from "@/ui/keyboard-area";
 import { ListRow } from "@/ui/list-row";
 import { Screen } from "@/ui/screen";
 import { ScreenHeader } from "@/ui/screen-header";
@@ -32,7 +33,7 @@ function ParLevelsRow({
   const suggestion = recommendation && formatRecommendation(recommendation);
   return (
     <ListRow
-      accessibilityLabel={joinDetails(description, formatParLevels(item), suggestion)}
+      accessibilityLabel={joinDetails(description, id, formatParLevels(item), suggestion)}
       hasChevron
       onPress={() => router.navigate(`/closets/${item.closetId}/items/${item.id}`)}
     >
@@ -57,26 +58,28 @@ export function ParLevelsScreen({ closet, closetItems }: ClosetScreenProps) {
       <Section>
         <SearchInput label="Search items" value={query} onChange={setQuery} />
       </Section>
-      <SectionedList
-        sections={[
-          {
-            title: "Suggested changes",
-            items: matches.filter(({ id }) => recommendations.has(id)),
-          },
-          { title: "Items", items: matches.filter(({ id }) => !recommendations.has(id)) },
-        ]}
-        getKey={(item) => item.id}
-        renderRow={(item) => (
-          <ParLevelsRow item={item} recommendation={recommendations.get(item.id)} />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title="No matching items"
-            message="Try another name or item number."
-          />
-        }
-      />
+      <KeyboardArea>
+        <SectionedList
+          sections={[
+            {
+              title: "Suggested changes",
+              items: matches.filter(({ id }) => recommendations.has(id)),
+            },
+            { title: "Items", items: matches.filter(({ id }) => !recommendations.has(id)) },
+          ]}
+          getKey={(item) => item.id}
+          renderRow={(item) => (
+            <ParLevelsRow item={item} recommendation={recommendations.get(item.id)} />
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon="search"
+              title="No matching items"
+              message="Try another name or item number."
+            />
+          }
+        />
+      </KeyboardArea>
     </Screen>
   );
 }

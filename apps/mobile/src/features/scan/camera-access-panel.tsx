@@ -36,6 +36,8 @@ interface CameraAccessPanelProps {
   manualAction: ManualAction;
   onRequestPermission: () => Promise<void>;
   onTypeCode: () => void;
+  /** Present after a camera error, which may be temporary. */
+  onRetry?: () => void;
 }
 
 export function CameraAccessPanel({
@@ -43,6 +45,7 @@ export function CameraAccessPanel({
   manualAction,
   onRequestPermission,
   onTypeCode,
+  onRetry,
 }: CameraAccessPanelProps) {
   const primaryActions = {
     undetermined: { label: "Continue", onPress: onRequestPermission },
@@ -55,6 +58,9 @@ export function CameraAccessPanel({
       <PanelTitle {...EXPLANATIONS[status]} />
       <Button {...primaryActions[status]} />
       <Button {...manualAction} variant="secondary" />
+      {onRetry && (
+        <Button label="Try the camera again" variant="text" size="small" onPress={onRetry} />
+      )}
     </Panel>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsOffline } from "@/data/connection/hooks";
 import { Button } from "@/ui/button";
 import { Panel } from "@/ui/panel";
 import { PanelTitle } from "@/ui/panel-title";
@@ -23,6 +24,11 @@ const EXPLANATIONS: Record<LookupStatus, { title: string; message: string }> = {
   },
 };
 
+const LOOKUP_FAILED = {
+  title: "Couldn't check this barcode",
+  message: "Parline didn't answer. Scan it again in a moment.",
+};
+
 interface LookupPanelProps {
   status: LookupStatus;
   onDismiss: () => void;
@@ -30,9 +36,11 @@ interface LookupPanelProps {
 }
 
 export function LookupPanel({ status, onDismiss, onSearch }: LookupPanelProps) {
+  const isOffline = useIsOffline();
+  const hasFailed = status === "catalogIncomplete" && !isOffline;
   return (
     <Panel>
-      <PanelTitle {...EXPLANATIONS[status]} />
+      <PanelTitle {...(hasFailed ? LOOKUP_FAILED : EXPLANATIONS[status])} />
       {status !== "searching" && (
         <>
           <Button label="Keep scanning" onPress={onDismiss} />

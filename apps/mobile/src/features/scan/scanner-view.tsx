@@ -28,6 +28,9 @@ interface ScannerViewProps {
   /** The way to continue without a camera. */
   manualAction: ManualAction;
   previousScanText?: string;
+  /** Held by the caller, so that the torch can stay on from one scan to the next. */
+  isTorchOn: boolean;
+  onTorchChange: (isTorchOn: boolean) => void;
   /** The outcome of the last scan. */
   resultPanel: ReactNode;
 }
@@ -38,6 +41,8 @@ export function ScannerView({
   onClose,
   manualAction,
   previousScanText,
+  isTorchOn,
+  onTorchChange,
   resultPanel,
 }: ScannerViewProps) {
   const colors = useColors();
@@ -48,7 +53,6 @@ export function ScannerView({
   const { Viewfinder } = useServices().scanner;
   const camera = useCameraAccess();
   const [hasCameraError, setHasCameraError] = useState(false);
-  const [isTorchOn, setIsTorchOn] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
   const [typedCode, setTypedCode] = useState("");
   const { title, hint, codeLabel } = SCAN_TARGETS[target];
@@ -78,6 +82,7 @@ export function ScannerView({
         status={status}
         manualAction={manualAction}
         onRequestPermission={camera.requestPermission}
+        onRetry={hasCameraError ? () => setHasCameraError(false) : undefined}
         onTypeCode={() => setIsTyping(true)}
       />
     );
@@ -114,7 +119,7 @@ export function ScannerView({
             label={isTorchOn ? "Turn light off" : "Turn light on"}
             color={isTorchOn ? "onAccent" : "onCamera"}
             background={isTorchOn ? "accent" : "transparent"}
-            onPress={() => setIsTorchOn(!isTorchOn)}
+            onPress={() => onTorchChange(!isTorchOn)}
           />
         )}
       </View>

@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 
 import type { CatalogItem } from "@/api/generated/model";
 import { useCatalogLookup } from "@/data/catalog/hooks";
 import type { Scan } from "@/domain/barcode/barcode-format";
 import { isSecondaryCode } from "@/domain/barcode/secondary-code";
+import { useIsMounted } from "@/features/common/use-is-mounted";
 import { useServices } from "@/services/services";
 
 export type LookupStatus = "searching" | "notFound" | "secondaryCode" | "catalogIncomplete";
@@ -14,13 +15,7 @@ export function useScanLookup(onFound: (item: CatalogItem, scanText: string) => 
   const lookUpScan = useCatalogLookup();
   const [lookupStatus, setLookupStatus] = useState<LookupStatus | null>(null);
   const newestScan = useRef<Scan | null>(null);
-
-  // A result that arrives after the scanner has closed is dropped.
-  useEffect(() => {
-    return () => {
-      newestScan.current = null;
-    };
-  }, []);
+  const isMounted = useIsMounted();
 
   function resetLookup() {
     newestScan.current = null;
@@ -28,10 +23,14 @@ export function useScanLookup(onFound: (item: CatalogItem, scanText: string) => 
   }
 
   async function startLookup(scan: Scan) {
+    const isSecondary = isSecondaryCode(scan.text, scan.format);
+    // The lot code beside a product's barcode must not replace that product's lookup.
+    if (isSecondary && lookupStatus === "searching") return;
+
     newestScan.current = scan;
     setLookupStatus("searching");
     const result = await lookUpScan(scan.text, scan.format);
-    if (newestScan.current !== scan) return;
+    if (newestScan.current !== scan || !isMounted()) return;
 
     if (result.status === "found") {
       haptics.play("success");
@@ -39,7 +38,7 @@ export function useScanLookup(onFound: (item: CatalogItem, scanText: string) => 
       onFound(result.item, scan.text);
     } else {
       haptics.play("error");
-      setLookupStatus(isSecondaryCode(scan.text, scan.format) ? "secondaryCode" : result.status);
+      setLookupStatus(isSecondary ? "secondaryCode" : result.status);
     }
   }
 

@@ -55,7 +55,7 @@ export function SequenceScreen({ closet, closetItems }: ClosetScreenProps) {
   const [editedIds, setEditedIds] = useState<string[]>([]);
   const items = applySequence(closetItems, editedIds);
   const hasChanges = items.some((item, index) => item.id !== closetItems[index]?.id);
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(hasChanges);
+  const { discardSheet, disableNavigationGuard } = useDiscardConfirmation(hasChanges);
 
   function moveItem(from: number, to: number) {
     if (!items[to]) return;
@@ -66,7 +66,7 @@ export function SequenceScreen({ closet, closetItems }: ClosetScreenProps) {
   async function handleSave() {
     const isSaved = await saveSequence(items.map((item) => item.id));
     if (!isSaved) return;
-    allowLeaving();
+    disableNavigationGuard();
     navigateBack();
   }
 

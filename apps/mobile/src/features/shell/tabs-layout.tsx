@@ -2,7 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsAdmin } from "@/features/common/use-is-admin";
+import { useIsAdmin } from "@/data/auth/hooks";
 import { useQueueCounts } from "@/features/sync/use-queue-counts";
 import { useColors } from "@/theme/colors";
 import { fonts, spacing, textSizes } from "@/theme/tokens";
@@ -25,7 +25,7 @@ export function TabsLayout() {
   const insets = useSafeAreaInsets();
   const isAdmin = useIsAdmin();
   const { pendingCount, failedCount } = useQueueCounts();
-  const unsentCount = pendingCount + failedCount;
+  const badgeCount = pendingCount + failedCount;
 
   return (
     <Tabs
@@ -52,8 +52,7 @@ export function TabsLayout() {
         name="sync"
         options={{
           ...getTabOptions("Sync", "upload"),
-          tabBarBadge: unsentCount > 0 ? unsentCount : undefined,
-          tabBarAccessibilityLabel: unsentCount > 0 ? `Sync, ${unsentCount} not sent` : "Sync",
+          tabBarBadge: badgeCount > 0 ? badgeCount : undefined,
         }}
       />
       <Tabs.Screen name="settings" options={getTabOptions("Settings", "settings")} />

@@ -73,7 +73,7 @@ export function SessionRow({ sessionId, calendar, onDelete }: SessionRowProps) {
 
   return (
     <ListRow
-      accessibilityLabel={joinDetails(closetName, chip?.label, description, errorMessage)}
+      accessibilityLabel={joinDetails(closetName, description, errorMessage, chip?.label)}
       trailing={chip && <Chip {...chip} />}
       action={isDraft ? deleteButton : retryButton}
       onPress={() =>

@@ -116,7 +116,7 @@ describe("expiry", () => {
 
     expect(app.getAuthState()).toEqual({
       status: "signedOut",
-      expired: { email: COUNTER.email, waitingCount: 1 },
+      expired: { email: COUNTER.email, pendingCount: 1 },
     });
   });
 

@@ -134,7 +134,7 @@ describe("submit", () => {
     const app = await startSignedInApp();
     const sessionId = await app.countGloves(null);
 
-    await expect(app.scope.countActions.submit(sessionId, CLOSET_ITEMS)).rejects.toThrow(
+    await expect(app.scope.countActions.submitDraft(sessionId, CLOSET_ITEMS)).rejects.toThrow(
       "no counted line",
     );
   });

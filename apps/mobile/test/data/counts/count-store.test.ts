@@ -76,7 +76,7 @@ test("shows a count as queued only after its write has completed", async () => {
   const { app, sessionId } = await startOfflineAppWithDraft(4);
   app.storage.delayWrites();
 
-  void app.scope.countActions.submit(sessionId, CLOSET_ITEMS);
+  void app.scope.countActions.submitDraft(sessionId, CLOSET_ITEMS);
   await flushPromises();
 
   expect(app.listSessions()).toMatchObject([{ status: "draft" }]);
@@ -86,7 +86,7 @@ test("keeps the draft when the submit cannot be written", async () => {
   const { app, sessionId } = await startOfflineAppWithDraft(4);
   app.storage.capacity = 0;
 
-  await expect(app.scope.countActions.submit(sessionId, CLOSET_ITEMS)).rejects.toThrow("full");
+  await expect(app.scope.countActions.submitDraft(sessionId, CLOSET_ITEMS)).rejects.toThrow("full");
 
   expect(app.listSessions()).toMatchObject([{ status: "draft", lines: [{ quantity: 4 }] }]);
 });
@@ -94,7 +94,7 @@ test("keeps the draft when the submit cannot be written", async () => {
 test("never overwrites a queued count with a draft write", async () => {
   const { app, sessionId } = await startOfflineAppWithDraft(4);
   const releaseWrites = app.storage.delayWrites();
-  void app.scope.countActions.submit(sessionId, CLOSET_ITEMS);
+  void app.scope.countActions.submitDraft(sessionId, CLOSET_ITEMS);
   await flushPromises();
 
   app.scope.countActions.setQuantity(sessionId, GLOVES, 5);

@@ -119,7 +119,7 @@ export function createSimulatedUser(phone: FakeServices) {
       if (!session) return;
       const { draft, submittedCounts } = getModel(closetId).getShownState();
       const state = { draft: NOTHING_COUNTED, submittedCounts: [...submittedCounts, draft] };
-      await waitForAction(closetId, state, countActions.submit(session.id, CLOSET_ITEMS));
+      await waitForAction(closetId, state, countActions.submitDraft(session.id, CLOSET_ITEMS));
     },
 
     async deleteDraft(closetId: string) {

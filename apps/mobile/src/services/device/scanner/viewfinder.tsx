@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Camera, useCameraDevice } from "react-native-vision-camera";
 
-import { createScanFilter } from "@/domain/barcode/scan-filter";
+import { createScanFilter, selectProductScan } from "@/domain/barcode/scan-filter";
 import type { ViewfinderProps } from "@/services/scanner";
 
 import { getAimedScans, type Size } from "./aimed-scans";
@@ -24,7 +24,7 @@ export function Viewfinder({
   const barcodeOutput = useBarcodeOutput((image) => {
     if (!isActive || !viewSize) return;
     const aimedScans = getAimedScans(image, viewSize, aimingFrame);
-    const [scan] = filterNewScans(aimedScans, performance.now());
+    const scan = selectProductScan(filterNewScans(aimedScans, performance.now()));
     if (scan) onScan(scan);
   });
 
