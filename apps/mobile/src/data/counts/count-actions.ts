@@ -101,7 +101,7 @@ export function createCountActions({
     setQuantity,
     addLine,
     retrySave,
-    submit: submitDraft,
+    submitDraft,
     retryUpload,
     reopenAsDraft,
     deleteDraft,
