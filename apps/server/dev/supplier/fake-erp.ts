@@ -1,7 +1,8 @@
 import type { XmlElement } from "@rgrove/parse-xml";
 import { Router } from "express";
 
-import { findElements, getElement } from "../../src/cxml/xml-reader.ts";
+import { getElement } from "../../src/cxml/xml-reader.ts";
+import { findElements } from "../../src/xml-elements.ts";
 import { receiveDocument } from "./receive-document.ts";
 
 export interface ReceivedReport {

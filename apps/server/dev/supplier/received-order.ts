@@ -1,6 +1,7 @@
 import type { XmlElement } from "@rgrove/parse-xml";
 
-import { findElements, getElement } from "../../src/cxml/xml-reader.ts";
+import { getElement } from "../../src/cxml/xml-reader.ts";
+import { findElements } from "../../src/xml-elements.ts";
 
 export type OrderDecision = "approved" | "rejected";
 

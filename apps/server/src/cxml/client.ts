@@ -1,6 +1,7 @@
 import axios from "axios";
 import { z } from "zod";
 
+import { getOwnText } from "../xml-elements.ts";
 import type { CxmlCredentials } from "./envelope.ts";
 import { getElement, InvalidDocumentError, parseAttributes, parseDocument } from "./xml-reader.ts";
 
@@ -37,7 +38,7 @@ function parseStatus(body: Buffer, contentType: string, sharedSecret: string): C
     const element = getElement(parseDocument(body, contentType), "Response/Status");
     const { code, text } = parseAttributes(element, statusAttributesSchema);
     // The message is logged and shown to admins, and a receiver's error can quote the request.
-    return { code, message: (element.text.trim() || text).replaceAll(sharedSecret, "[redacted]") };
+    return { code, message: (getOwnText(element) || text).replaceAll(sharedSecret, "[redacted]") };
   } catch (error) {
     if (error instanceof InvalidDocumentError) return null;
     throw error;

@@ -2,8 +2,9 @@ import type { XmlElement } from "@rgrove/parse-xml";
 import { z } from "zod";
 
 import type { Confirmation, LineDecision } from "../orders/confirmation.ts";
+import { findElements, getOwnText } from "../xml-elements.ts";
 import { ORDER_PAYLOAD_ID_SUFFIX } from "./order-request.ts";
-import { findElements, getElement, InvalidDocumentError, parseAttributes } from "./xml-reader.ts";
+import { getElement, InvalidDocumentError, parseAttributes } from "./xml-reader.ts";
 
 const headerAttributesSchema = z.object({
   type: z.enum([
@@ -60,12 +61,10 @@ function parseLineDecision(item: XmlElement): LineDecision {
   return types.every((type) => type === "reject") ? "rejected" : "accepted";
 }
 
-function parseComment(request: XmlElement): string | null {
-  const comments = [
-    ...findElements(request, "ConfirmationHeader/Comments"),
-    ...findElements(request, "ConfirmationItem/ConfirmationStatus/Comments"),
-  ].map((element) => element.text.trim());
-  return [...new Set(comments)].filter((comment) => comment !== "").join("\n") || null;
+function parseComments(parent: XmlElement, path: string): string[] {
+  return findElements(parent, path)
+    .map(getOwnText)
+    .filter((comment) => comment !== "");
 }
 
 /** A storefront that does not keep payload IDs sends an empty one, with orderID. */
@@ -84,10 +83,13 @@ export function parseConfirmationRequest(root: XmlElement): {
 } {
   const request = getElement(root, "Request/ConfirmationRequest");
   const header = parseAttributes(getElement(request, "ConfirmationHeader"), headerAttributesSchema);
-  const lineDecisions: Confirmation["lineDecisions"] = {};
+  const lines: Confirmation["lines"] = {};
   for (const item of findElements(request, "ConfirmationItem")) {
     const { lineNumber } = parseAttributes(item, itemAttributesSchema);
-    lineDecisions[lineNumber] = parseLineDecision(item);
+    lines[lineNumber] = {
+      decision: parseLineDecision(item),
+      comments: parseComments(item, "ConfirmationStatus/Comments"),
+    };
   }
   return {
     orderId: parseOrderId(request),
@@ -96,9 +98,9 @@ export function parseConfirmationRequest(root: XmlElement): {
       version: header.version,
       isUpdate: header.operation === "update",
       storefrontOrderRef: header.confirmID || null,
-      comment: parseComment(request),
+      comments: parseComments(request, "ConfirmationHeader/Comments"),
       defaultDecision: DEFAULT_DECISIONS[header.type],
-      lineDecisions,
+      lines,
     },
   };
 }

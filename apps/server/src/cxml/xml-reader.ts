@@ -1,8 +1,9 @@
-import { parseXml, XmlElement, XmlError } from "@rgrove/parse-xml";
+import { parseXml, type XmlElement, XmlError } from "@rgrove/parse-xml";
 import { decodeBuffer } from "encoding-sniffer";
 import type { z } from "zod";
 
 import { ApiError } from "../http/api-error.ts";
+import { findElements } from "../xml-elements.ts";
 
 /** Its message is safe to log and to return: it never quotes a credential. */
 export class InvalidDocumentError extends ApiError {
@@ -32,18 +33,6 @@ export function parseDocument(bytes: Buffer, contentType = ""): XmlElement {
     throw new InvalidDocumentError(`Malformed XML or unsupported entity${position}`);
   }
   throw new InvalidDocumentError("The root element must be cXML");
-}
-
-/** `path` holds child element names, separated by slashes. */
-export function findElements(parent: XmlElement, path: string): XmlElement[] {
-  let elements = [parent];
-  for (const name of path.split("/")) {
-    elements = elements
-      .flatMap((element) => element.children)
-      .filter((child) => child instanceof XmlElement)
-      .filter((child) => child.name === name);
-  }
-  return elements;
 }
 
 export function getElement(parent: XmlElement, path: string): XmlElement {

@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+
 import { type ConstructorOptions, PgBoss } from "pg-boss";
 
 import type { Database, PooledDatabase } from "../db/database.ts";
@@ -63,9 +65,9 @@ export async function enqueueCountReport(
   const job: ReportJob = { sessionId };
   await queue.send(REPORT_QUEUE, job, {
     db: {
-      // Named, so that PostgreSQL plans pg-boss's insert once per connection, not once per count.
+      // PostgreSQL plans a named statement once per connection, not once per count.
       executeSql: (text, values) =>
-        transaction.$client.query({ name: "insert_report_job", text, values }),
+        transaction.$client.query({ name: hash("sha1", text), text, values }),
     },
   });
 }

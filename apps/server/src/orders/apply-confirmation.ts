@@ -21,7 +21,7 @@ async function lockOrder(transaction: Database, orderId: string) {
 }
 
 function assertKnownLines(confirmation: Confirmation, lineCount: number): void {
-  for (const lineNumber of Object.keys(confirmation.lineDecisions).map(Number)) {
+  for (const lineNumber of Object.keys(confirmation.lines).map(Number)) {
     if (lineNumber < 1 || lineNumber > lineCount) {
       throw new ApiError(
         "invalid_input",

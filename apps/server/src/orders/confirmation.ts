@@ -8,11 +8,18 @@ export interface Confirmation {
   /** Whether it corrects an earlier confirmation. Only a correction reopens a decided line. */
   isUpdate: boolean;
   storefrontOrderRef: string | null;
-  comment: string | null;
-  /** Applies to the lines that `lineDecisions` omits; null leaves them unchanged. */
+  comments: string[];
+  /** Applies to the lines that `lines` omits; null leaves them unchanged. */
   defaultDecision: LineDecision | null;
   /** Keyed by line number, from 1. */
-  lineDecisions: Record<number, LineDecision>;
+  lines: Record<number, { decision: LineDecision; comments: string[] }>;
+}
+
+interface ResolvedLine {
+  lineNumber: number;
+  decision: LineDecision;
+  /** The confirmation that made the decision. */
+  confirmation: Confirmation;
 }
 
 interface ConfirmedState {
@@ -24,18 +31,18 @@ interface ConfirmedState {
 }
 
 function compareByIssueOrder(first: Confirmation, second: Confirmation): number {
-  return Date.parse(first.issuedAt) - Date.parse(second.issuedAt) || first.version - second.version;
+  return (
+    Date.parse(first.issuedAt) - Date.parse(second.issuedAt) ||
+    first.version - second.version ||
+    Number(first.isUpdate) - Number(second.isUpdate)
+  );
 }
 
-function getLineDecision(confirmation: Confirmation, lineNumber: number): LineDecision | null {
-  return confirmation.lineDecisions[lineNumber] ?? confirmation.defaultDecision;
-}
-
-/** Returns the decision that holds for a line, with the confirmation that made it. */
-function resolveLine(history: Confirmation[], lineNumber: number) {
-  const entries = history
-    .map((confirmation) => ({ confirmation, decision: getLineDecision(confirmation, lineNumber) }))
-    .filter(({ decision }) => decision !== null);
+function resolveLine(history: Confirmation[], lineNumber: number): ResolvedLine | undefined {
+  const entries = history.flatMap((confirmation) => {
+    const decision = confirmation.lines[lineNumber]?.decision ?? confirmation.defaultDecision;
+    return decision ? { lineNumber, decision, confirmation } : [];
+  });
   return (
     entries.findLast(
       ({ confirmation, decision }) => decision !== "pending" || confirmation.isUpdate,
@@ -43,10 +50,39 @@ function resolveLine(history: Confirmation[], lineNumber: number) {
   );
 }
 
-function resolveStatus(decisions: (LineDecision | null)[]): ConfirmedState["status"] {
-  if (decisions.includes("pending")) return "pending_approval";
-  if (decisions.includes("accepted")) return "approved";
-  return decisions.every((decision) => decision === "rejected") ? "rejected" : null;
+/** Returns the lines that have a decision, oldest decision first. */
+function resolveLines(confirmations: Confirmation[], lineCount: number): ResolvedLine[] {
+  const history = confirmations.toSorted(compareByIssueOrder);
+  const lines = Array.from({ length: lineCount }, (_, index) => resolveLine(history, index + 1))
+    .filter((line) => line !== undefined)
+    .toSorted((first, second) => compareByIssueOrder(first.confirmation, second.confirmation));
+
+  const approval = lines.findLast((line) => line.decision === "accepted")?.confirmation;
+  if (!approval) return lines;
+  // Accepting a line approves the order, which supersedes the pending lines of older confirmations.
+  return lines.filter(
+    ({ decision, confirmation }) =>
+      decision !== "pending" ||
+      confirmation === approval ||
+      compareByIssueOrder(confirmation, approval) > 0,
+  );
+}
+
+function resolveStatus(lines: ResolvedLine[], lineCount: number): ConfirmedState["status"] {
+  if (lines.some((line) => line.decision === "pending")) return "pending_approval";
+  if (lines.some((line) => line.decision === "accepted")) return "approved";
+  return lines.length === lineCount ? "rejected" : null;
+}
+
+function resolveReason(lines: ResolvedLine[]): string | null {
+  const newestConfirmation = lines.at(-1)?.confirmation;
+  const comments = lines.flatMap(({ lineNumber, decision, confirmation }) => {
+    // An older confirmation's own comments may describe a line that has since been accepted.
+    const isCurrent = confirmation === newestConfirmation || decision !== "accepted";
+    const lineComments = confirmation.lines[lineNumber]?.comments ?? [];
+    return isCurrent ? [...confirmation.comments, ...lineComments] : lineComments;
+  });
+  return [...new Set(comments)].join("\n") || null;
 }
 
 /** Replays an order's confirmations in the order of issue, so a late one restores nothing. */
@@ -54,21 +90,13 @@ export function resolveConfirmations(
   confirmations: Confirmation[],
   lineCount: number,
 ): ConfirmedState {
-  const history = confirmations.toSorted(compareByIssueOrder);
-  const lineNumbers = Array.from({ length: lineCount }, (_, index) => index + 1);
-  const lines = lineNumbers.map((lineNumber) => resolveLine(history, lineNumber));
-  const decisions = lines.map((line) => line?.decision ?? null);
-  const effectiveConfirmations = history.filter((confirmation) =>
-    lines.some((line) => line?.confirmation === confirmation),
-  );
-  const comments = effectiveConfirmations.flatMap(({ comment }) => comment ?? []);
-  const references = effectiveConfirmations.flatMap(
-    ({ storefrontOrderRef }) => storefrontOrderRef ?? [],
-  );
+  const lines = resolveLines(confirmations, lineCount);
+  const references = lines.flatMap((line) => line.confirmation.storefrontOrderRef ?? []);
+  const rejectedLines = lines.filter((line) => line.decision === "rejected");
   return {
-    status: resolveStatus(decisions),
-    statusReason: comments.join("\n") || null,
+    status: resolveStatus(lines, lineCount),
+    statusReason: resolveReason(lines),
     storefrontOrderRef: references.at(-1) ?? null,
-    rejectedLineNumbers: lineNumbers.filter((_, index) => decisions[index] === "rejected"),
+    rejectedLineNumbers: rejectedLines.map((line) => line.lineNumber),
   };
 }

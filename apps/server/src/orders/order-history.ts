@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, type SQL, sql } from "drizzle-orm";
 
 import { getCloset } from "../closets/closet-access.ts";
 import type { Database } from "../db/database.ts";
+import { groupRows } from "../db/rows.ts";
 import { users } from "../db/schema/auth.ts";
 import { closets } from "../db/schema/closets.ts";
 import { orderLines, orders } from "../db/schema/orders.ts";
@@ -13,8 +14,8 @@ import type { Order, OrderPageQuery } from "./schemas.ts";
 function selectLines(database: Database, orderIds: string[]) {
   return database
     .select({
-      orderId: orderLines.orderId,
-      line: {
+      key: orderLines.orderId,
+      value: {
         catalogItemId: orderLines.catalogItemId,
         description: orderLines.description,
         quantity: orderLines.quantity,
@@ -56,13 +57,11 @@ async function selectOrders(
     .where(and(eq(orders.accountId, accountId), condition))
     .orderBy(desc(orders.createdAt), desc(orders.id))
     .limit(PAGE_SIZE + 1);
-  const lineRows = await selectLines(
-    database,
-    orderRows.map((order) => order.id),
-  );
+  const orderIds = orderRows.map((order) => order.id);
+  const linesByOrderId = groupRows(await selectLines(database, orderIds));
 
   return orderRows.map((order) => {
-    const lines = lineRows.filter((row) => row.orderId === order.id).map((row) => row.line);
+    const lines = linesByOrderId.get(order.id) ?? [];
     return { ...order, total: calculateTotal(lines), lines };
   });
 }

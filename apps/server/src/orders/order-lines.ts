@@ -1,6 +1,5 @@
-import { inArray } from "drizzle-orm";
-
 import type { Database } from "../db/database.ts";
+import { matchesAny } from "../db/matches-any.ts";
 import { catalogItems } from "../db/schema/catalog.ts";
 import type { orderLines } from "../db/schema/orders.ts";
 import { ApiError } from "../http/api-error.ts";
@@ -11,6 +10,7 @@ export async function buildOrderLines(
   database: Database,
   { orderId, lines }: PlaceOrderRequest,
 ): Promise<(typeof orderLines.$inferInsert)[]> {
+  const itemIds = lines.map((line) => line.catalogItemId);
   const items = await database
     .select({
       catalogItemId: catalogItems.id,
@@ -21,12 +21,7 @@ export async function buildOrderLines(
       active: catalogItems.active,
     })
     .from(catalogItems)
-    .where(
-      inArray(
-        catalogItems.id,
-        lines.map((line) => line.catalogItemId),
-      ),
-    );
+    .where(matchesAny(catalogItems.id, itemIds));
   const itemsById = new Map(items.map((item) => [item.catalogItemId, item]));
 
   return lines.map(({ catalogItemId, quantity }, index) => {

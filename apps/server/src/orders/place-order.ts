@@ -12,7 +12,7 @@ import { isOpenOrder } from "./open-orders.ts";
 import { getOrder } from "./order-history.ts";
 import { buildOrderLines } from "./order-lines.ts";
 import type { Order, PlaceOrderRequest } from "./schemas.ts";
-import { sendOrder } from "./send-order.ts";
+import { getSendLeaseExpiry, sendOrder } from "./send-order.ts";
 
 /**
  * The order commits before the storefront is called, and only the request that inserted it calls.
@@ -28,8 +28,8 @@ export async function placeOrder(
     order: await getOrder(database, user.accountId, orderId),
     isDuplicate,
   });
+  if (await hasOrder(database, user.accountId, orderId)) return buildResult(true);
   if (!storefront) {
-    if (await hasOrder(database, user.accountId, orderId)) return buildResult(true);
     throw new ApiError(
       "storefront_unavailable",
       "Ordering is not set up yet. Contact your supplier to order.",
@@ -51,7 +51,7 @@ async function hasOrder(database: Database, accountId: string, orderId: string):
   return (await database.$count(orders, isSameOrder)) > 0;
 }
 
-/** Returns false for a duplicate, which is recognized before any other rule applies. */
+/** Returns false if a concurrent request has inserted the order. */
 async function insertOrderOnce(
   transaction: Database,
   user: User,
@@ -119,6 +119,7 @@ async function insertOrder(
       status: "sent",
       purchaseOrderNumber: request.purchaseOrderNumber || null,
       currency: sql`${accountCurrency}`,
+      sendLeaseExpiresAt: getSendLeaseExpiry(now),
       createdAt: now,
     })
     .onConflictDoNothing();

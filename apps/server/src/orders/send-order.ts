@@ -1,4 +1,4 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, isNull, lte, or } from "drizzle-orm";
 
 import type { Database } from "../db/database.ts";
 import { getOnlyRow } from "../db/rows.ts";
@@ -14,7 +14,14 @@ interface SendDependencies {
   getCurrentTime: () => Date;
 }
 
+/** Longer than the 10 s timeout of a storefront call with the queries around it. */
+const SEND_LEASE_SECONDS = 30;
+
 const isUnacknowledged = and(eq(orders.status, "sent"), isNull(orders.acknowledgedAt));
+
+export function getSendLeaseExpiry(now: Date): Date {
+  return new Date(now.getTime() + SEND_LEASE_SECONDS * 1000);
+}
 
 export async function getStorefrontOrder(
   database: Database,
@@ -73,6 +80,28 @@ async function recordReply(
     .where(and(eq(orders.id, orderId), isUnacknowledged));
 }
 
+async function acquireSendLease({ database, getCurrentTime }: SendDependencies, orderId: string) {
+  const now = getCurrentTime();
+  const isResendable = and(eq(orders.id, orderId), isUnacknowledged);
+  const hasNoLease = or(isNull(orders.sendLeaseExpiresAt), lte(orders.sendLeaseExpiresAt, now));
+  const { rowCount } = await database
+    .update(orders)
+    .set({ sendLeaseExpiresAt: getSendLeaseExpiry(now) })
+    .where(and(isResendable, hasNoLease));
+  if (rowCount === 1) return;
+
+  throw new Error(
+    (await database.$count(orders, isResendable)) === 0
+      ? `No unacknowledged order has id ${orderId}`
+      : `Order ${orderId} is still being sent. Check it again in ${SEND_LEASE_SECONDS} seconds.`,
+  );
+}
+
+async function releaseSendLease(database: Database, orderId: string): Promise<void> {
+  await database.update(orders).set({ sendLeaseExpiresAt: null }).where(eq(orders.id, orderId));
+}
+
+/** Sends an order that was inserted with a send lease. */
 export async function sendOrder(
   dependencies: SendDependencies,
   orderId: string,
@@ -80,20 +109,23 @@ export async function sendOrder(
   const { database, storefront } = dependencies;
   const reply = await storefront.sendOrder(await getStorefrontOrder(database, orderId));
   await recordReply(dependencies, orderId, reply);
+  await releaseSendLease(database, orderId);
   return reply;
 }
 
 /** Throws unless the storefront acknowledges the order. */
 export async function resendOrder(dependencies: SendDependencies, orderId: string): Promise<void> {
   const { database, storefront } = dependencies;
-  if ((await database.$count(orders, and(eq(orders.id, orderId), isUnacknowledged))) === 0) {
-    throw new Error(`No unacknowledged order has id ${orderId}`);
+  await acquireSendLease(dependencies, orderId);
+  try {
+    const reply = await storefront.sendOrder(await getStorefrontOrder(database, orderId));
+    // The first attempt may have arrived. Marking the order failed would invite a second order.
+    if ("reason" in reply)
+      throw new Error(`Order ${orderId} is still unacknowledged. ${reply.reason}`);
+    await recordReply(dependencies, orderId, reply);
+  } finally {
+    await releaseSendLease(database, orderId);
   }
-  const reply = await storefront.sendOrder(await getStorefrontOrder(database, orderId));
-  // The first attempt may have arrived. Marking the order failed would invite a second order.
-  if ("reason" in reply)
-    throw new Error(`Order ${orderId} is still unacknowledged. ${reply.reason}`);
-  await recordReply(dependencies, orderId, reply);
 }
 
 export function listUnacknowledgedOrders(database: Database) {

@@ -40,6 +40,14 @@ describe("authentication", () => {
     },
   );
 
+  test("refuses a shared secret of 3,000 nested elements", async () => {
+    const sharedSecret = "<a>".repeat(3_000) + "</a>".repeat(3_000);
+
+    expect(await confirmOrder(database, randomUUID(), { sharedSecret })).toMatchObject({
+      code: 401,
+    });
+  });
+
   test("refuses an empty shared secret when the server has none", async () => {
     const { orderId } = await placeOrder();
     const client = createAnonymousClient(database, { storefrontSharedSecret: null });

@@ -130,6 +130,47 @@ describe("several confirmations", () => {
     expect(order.status).toBe("rejected");
   });
 
+  test("an update overrides a delayed original with the same noticeDate", async () => {
+    const order = await getOrderAfter(
+      { type: "reject", operation: "update" },
+      { type: "accept", operation: "new" },
+    );
+
+    expect(order.status).toBe("rejected");
+  });
+
+  test("older unknown lines that arrive late do not reopen an approved order", async () => {
+    const order = await getOrderAfter(
+      { type: "detail", noticeDate: LATER, lines: { 1: ["accept"] } },
+      { type: "detail", noticeDate: EARLIER, lines: { 1: ["unknown"], 2: ["unknown"] } },
+    );
+
+    expect(order.status).toBe("approved");
+  });
+
+  test("an approval removes the header comment of a pending order", async () => {
+    const order = await getOrderAfter(
+      { type: "except", noticeDate: EARLIER, lines: { 2: ["unknown"] }, comment: "Waiting" },
+      { type: "detail", noticeDate: LATER, lines: { 2: ["accept"] } },
+    );
+
+    expect(order).toMatchObject({ status: "approved", statusReason: null });
+  });
+
+  test("a new decision on a line removes only that line's comment", async () => {
+    const order = await getOrderAfter(
+      {
+        type: "detail",
+        noticeDate: EARLIER,
+        lines: { 1: ["reject"], 2: ["unknown"] },
+        lineComments: { 1: "Recalled", 2: "Waiting" },
+      },
+      { type: "detail", noticeDate: LATER, lines: { 2: ["accept"] } },
+    );
+
+    expect(order.statusReason).toBe("Recalled");
+  });
+
   test("those for different lines combine, in any order of arrival", async () => {
     const order = await getOrderAfter(
       { type: "detail", noticeDate: LATER, lines: { 1: ["accept"] } },

@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
+import type { ServerResponse } from "node:http";
 
 import { afterEach, expect, test, vi } from "vitest";
 
+import type { CxmlEndpoint } from "../../src/cxml/client.ts";
+import { orders } from "../../src/db/schema/orders.ts";
 import { registerOrderCommands } from "../../src/orders/commands.ts";
 import { respondWithStatus } from "../support/cxml-receiver.ts";
 import { setUpTestDatabase } from "../support/database.ts";
@@ -15,14 +18,18 @@ afterEach(() => vi.unstubAllEnvs());
 const runOrdersCommand = (commandLine: string) =>
   runCommand(database, registerOrderCommands, `orders ${commandLine}`);
 
+function stubStorefrontSettings({ url, sharedSecret }: CxmlEndpoint): void {
+  vi.stubEnv("STOREFRONT_URL", url);
+  vi.stubEnv("STOREFRONT_SHARED_SECRET", sharedSecret);
+}
+
 /** The storefront answers the first order with cXML 500, and later ones with `laterStatus`. */
 async function setUpUnacknowledgedOrder(laterStatus: number) {
   const respond = vi
     .fn(respondWithStatus(laterStatus))
     .mockImplementationOnce(respondWithStatus(500));
   const { client, closet, receiver } = await setUpOrdering(database, respond);
-  vi.stubEnv("STOREFRONT_URL", receiver.endpoint.url);
-  vi.stubEnv("STOREFRONT_SHARED_SECRET", receiver.endpoint.sharedSecret);
+  stubStorefrontSettings(receiver.endpoint);
   const placeOrder = async () =>
     (await client.post("/orders").send(buildOrderRequest(closet.id))).body;
   const orderId: string = (await placeOrder()).id;
@@ -69,6 +76,31 @@ test("resend does not send an order that was since confirmed", async () => {
   await expect(runOrdersCommand(`resend ${orderId}`)).rejects.toThrow("No unacknowledged order");
 
   expect(documents).toHaveLength(1);
+});
+
+test("resend refuses an order whose first storefront call is still running", async () => {
+  const openResponses: ServerResponse[] = [];
+  const { client, closet, receiver } = await setUpOrdering(database, (response) =>
+    openResponses.push(response),
+  );
+  stubStorefrontSettings(receiver.endpoint);
+  const request = buildOrderRequest(closet.id);
+  const placedOrder = client.post("/orders").send(request).then();
+  await expect.poll(() => openResponses, { timeout: 10_000 }).toHaveLength(1);
+
+  await expect(runOrdersCommand(`resend ${request.orderId}`)).rejects.toThrow("still being sent");
+
+  openResponses[0]?.end();
+  await placedOrder;
+});
+
+test("resend sends an order whose lease has expired after a crash", async () => {
+  const { orderId, documents } = await setUpUnacknowledgedOrder(200);
+  await database.update(orders).set({ sendLeaseExpiresAt: new Date() });
+
+  await runOrdersCommand(`resend ${orderId}`);
+
+  expect(documents).toHaveLength(2);
 });
 
 test("resend names a malformed id", async () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 
@@ -151,6 +153,17 @@ describe("a repeated orderId", () => {
     expect(secondResponse.status).toBe(200);
     expect(secondResponse.body).toEqual(firstResponse.body);
     expect(receiver.documents).toHaveLength(1);
+  });
+
+  test("is recognized before the rule that the closet must exist", async () => {
+    const { client, closet } = await setUpOrdering(database);
+    const request = buildOrderRequest(closet.id);
+    await client.post("/orders").send(request);
+
+    await client
+      .post("/orders")
+      .send({ ...request, closetId: randomUUID() })
+      .expect(200);
   });
 
   test("does not resend an unacknowledged order", async () => {

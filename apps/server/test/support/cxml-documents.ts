@@ -19,16 +19,19 @@ export interface ConfirmationOptions {
   comment?: string;
   /** Maps lineNumber to the types of its ConfirmationStatus elements. */
   lines?: Record<number, string[]>;
+  /** Maps lineNumber to the comment of its ConfirmationStatus elements. */
+  lineComments?: Record<string, string>;
   payloadId?: string;
   sharedSecret?: string;
   encoding?: string;
   doctype?: string;
 }
 
-function buildConfirmationItem([lineNumber, types]: [string, string[]]): string {
+function buildConfirmationItem(lineNumber: string, types: string[], comment = ""): string {
   const unit = "<UnitOfMeasure>BX</UnitOfMeasure>";
   const statuses = types.map(
-    (type) => `<ConfirmationStatus quantity="1" type="${type}">${unit}</ConfirmationStatus>`,
+    (type) =>
+      `<ConfirmationStatus quantity="1" type="${type}">${unit}<Comments>${comment}</Comments></ConfirmationStatus>`,
   );
   return `<ConfirmationItem lineNumber="${lineNumber}" quantity="${types.length}">${unit}${statuses.join("")}</ConfirmationItem>`;
 }
@@ -42,11 +45,15 @@ export function buildConfirmation(orderId: string, options: ConfirmationOptions 
     confirmId = "WEB-1001",
     comment = "",
     lines = {},
+    lineComments = {},
     payloadId = `${orderId}@orders.parline`,
     sharedSecret = SHARED_SECRET,
     encoding = "UTF-8",
     doctype = 'SYSTEM "Fulfill.dtd"',
   } = options;
+  const items = Object.entries(lines).map(([lineNumber, types]) =>
+    buildConfirmationItem(lineNumber, types, lineComments[lineNumber]),
+  );
   return `<?xml version="1.0" encoding="${encoding}"?>
 <!DOCTYPE cXML ${doctype}>
 <cXML payloadID="${randomUUID()}@supplier" timestamp="${noticeDate}">
@@ -67,7 +74,7 @@ export function buildConfirmation(orderId: string, options: ConfirmationOptions 
         <Comments>${comment}</Comments>
       </ConfirmationHeader>
       <OrderReference orderID="${orderId}"><DocumentReference payloadID="${payloadId}"/></OrderReference>
-      ${Object.entries(lines).map(buildConfirmationItem).join("")}
+      ${items.join("")}
     </ConfirmationRequest>
   </Request>
 </cXML>`;

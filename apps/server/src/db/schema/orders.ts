@@ -50,6 +50,8 @@ export const orders = pgTable(
     purchaseOrderNumber: text(),
     currency: text().notNull(),
     acknowledgedAt: defineTimestamp(),
+    /** Set during a call to the storefront. It expires by itself if the process crashes. */
+    sendLeaseExpiresAt: defineTimestamp(),
     /** In order of arrival. The status is derived again from all of them when one is added. */
     confirmations: jsonb().$type<Confirmation[]>().notNull().default([]),
     createdAt: defineTimestamp().notNull().defaultNow(),
