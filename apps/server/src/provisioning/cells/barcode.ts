@@ -8,6 +8,7 @@ const FORMATTED_NUMBER_PATTERN = /^\d{1,3}(?:[,.']\d{3}){3,}$|^\d{8,}[.,]0+$/;
 
 /** A GTIN as it is printed under its bars: "0 61414 10123 3" or "(01)10614141012343". */
 const PRINTED_GTIN_PATTERN = /^(?:\(01\) ?)?((?:\d ?){8,14})$/;
+const HYPHENATED_GTIN_PATTERN = /^(?:\d-?){12,14}$/;
 
 /** An HIBC code is printed between asterisks. */
 const PRINTED_HIBC_PATTERN = /^\*(\+.+)\*$/;
@@ -36,7 +37,20 @@ function parseBarcode(text: string): string {
   const gtin = PRINTED_GTIN_PATTERN.exec(text)?.[1];
   if (gtin) return normalizeBarcode(gtin.replaceAll(" ", ""));
 
+  // A supplier's own code can have hyphens too, and a scan of it includes them.
+  const digits = text.replaceAll("-", "");
+  if (HYPHENATED_GTIN_PATTERN.test(text) && hasValidCheckDigit(digits))
+    return normalizeBarcode(digits);
+
   const barcode = normalizeBarcode(text.replace(PRINTED_HIBC_PATTERN, "$1"));
   // An HIBC check character can be a space, which trimming the cell has removed.
   return barcode.startsWith("+") ? normalizeBarcode(`${barcode} `) : barcode;
+}
+
+/** The GS1 modulo 10 check: from the right, the weights alternate between 1 and 3. */
+function hasValidCheckDigit(gtin: string): boolean {
+  const weightedSum = Array.from(gtin, Number)
+    .toReversed()
+    .reduce((sum, digit, index) => sum + digit * (index % 2 === 0 ? 1 : 3), 0);
+  return weightedSum % 10 === 0;
 }

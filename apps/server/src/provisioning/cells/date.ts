@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { formatCell } from "../tables/sheet.ts";
 import { createTextCell } from "./text.ts";
 
 export const DATE_ORDERS = ["day-first", "month-first"] as const;
@@ -8,12 +9,18 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const MIDNIGHT_PATTERN = /[ T](?:0?0:00(?::00(?:\.0+)?)?Z?|12:00(?::00)? AM)$/i;
 const YEAR_PATTERN = /^20\d\d$/;
+/** 27-01-25 is as likely to start with its year as to end with it. */
+const SHORT_ISO_DATE_PATTERN = /^\d\d-\d\d-\d\d\b/;
 const isoDateSchema = z.iso.date();
+const dateTextCell = z.preprocess(
+  (cell) => (cell instanceof Date ? formatCell(cell) : cell),
+  createTextCell(),
+);
 
 /** Gives YYYY-MM-DD. Without `dateOrder`, refuses a date that is valid in both orders. */
 export function createDateCell(dateOrder?: DateOrder) {
   const orders = dateOrder ? [dateOrder] : DATE_ORDERS;
-  return createTextCell().transform((text, context) => {
+  return dateTextCell.transform((text, context) => {
     const [date, otherDate] = new Set(orders.flatMap((order) => parseDate(text, order) ?? []));
     if (date && !otherDate) return date;
 
@@ -32,8 +39,11 @@ function parseDate(text: string, order: DateOrder): string | undefined {
   if (!first || !second || !third || parts.length > 3) return undefined;
 
   if (YEAR_PATTERN.test(first)) return formatDate(first, second, third);
+  if (SHORT_ISO_DATE_PATTERN.test(text)) return undefined;
+
+  const year = third.length === 2 ? `20${third}` : third;
   const isMonthFirst = isMonthName(first) || (order === "month-first" && !isMonthName(second));
-  return isMonthFirst ? formatDate(third, first, second) : formatDate(third, second, first);
+  return isMonthFirst ? formatDate(year, first, second) : formatDate(year, second, first);
 }
 
 function isMonthName(part: string): boolean {

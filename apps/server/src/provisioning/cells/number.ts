@@ -16,7 +16,7 @@ const DECIMAL_COMMA_PATTERN =
   /^-?(?=,?\d)(?:\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+(?!e))(?:,\d+)?(?:e[+-]?\d+)?$/i;
 
 /** Returns the value of `text` under each separator, or NaN where it is not a number. */
-function parseWithEachSeparator(text: string): Record<DecimalSeparator, number> {
+export function parseWithEachSeparator(text: string): Record<DecimalSeparator, number> {
   const numeral = text.replace(CURRENCY_SYMBOL_PATTERN, "");
   return {
     point: DECIMAL_POINT_PATTERN.test(numeral) ? Number(numeral.replaceAll(/[, '’]/g, "")) : NaN,
@@ -26,14 +26,8 @@ function parseWithEachSeparator(text: string): Record<DecimalSeparator, number> 
   };
 }
 
-/**
- * Returns the separator on which the unambiguous numbers among `cells` agree, `defaultSeparator` if
- * there is no such number, and undefined if they disagree.
- */
-export function detectDecimalSeparator(
-  cells: Iterable<Cell | null>,
-  defaultSeparator?: DecimalSeparator,
-): DecimalSeparator | undefined {
+/** Returns the separator on which the unambiguous numbers among `cells` agree, if there is one. */
+export function detectDecimalSeparator(cells: Iterable<Cell | null>): DecimalSeparator | undefined {
   const separators = new Set<DecimalSeparator>();
   for (const cell of cells) {
     if (typeof cell !== "string") continue;
@@ -41,14 +35,15 @@ export function detectDecimalSeparator(
     if (Number.isNaN(point) === Number.isNaN(comma)) continue;
     separators.add(Number.isNaN(comma) ? "point" : "comma");
   }
-  const [separator = defaultSeparator] = separators;
+  const [separator] = separators;
   return separators.size > 1 ? undefined : separator;
 }
 
 /** `decimalSeparator` decides only for a number that is valid under both, such as 1.234. */
 function createNumberCell(decimalSeparator: DecimalSeparator | undefined) {
-  return z.union([z.string(), z.number()], "is required").transform((cell, context) => {
+  return z.union([z.string(), z.number(), z.date()], "is required").transform((cell, context) => {
     if (typeof cell === "number") return cell;
+    if (cell instanceof Date) return NaN;
 
     const values = parseWithEachSeparator(cell);
     if (Number.isNaN(values.point)) return values.comma;
@@ -73,19 +68,11 @@ export function createIntegerCell(min: number, max: number, decimalSeparator?: D
 export function createPriceCell(decimalSeparator?: DecimalSeparator) {
   const rangeMessage = `must be a number from 0 to ${MAX_PRICE.toLocaleString("en")}`;
   return createNumberCell(decimalSeparator).pipe(
-    z
-      .number(rangeMessage)
-      .min(0, rangeMessage)
-      .max(MAX_PRICE, rangeMessage)
-      .refine(
-        (price) => Number(formatPrice(price)) === price,
-        `has more than ${MAX_PRICE_DECIMAL_COUNT} decimal places`,
-      )
-      .transform(formatPrice),
+    z.number(rangeMessage).min(0, rangeMessage).max(MAX_PRICE, rangeMessage).transform(formatPrice),
   );
 }
 
-/** Keeps 2 to 6 decimal places. Exact, because a valid price has at most 14 digits. */
+/** Rounds to 6 decimal places and keeps at least 2. A double holds the 14 digits exactly. */
 export function formatPrice(price: number): string {
   return price.toFixed(MAX_PRICE_DECIMAL_COUNT).replace(/0{1,4}$/, "");
 }

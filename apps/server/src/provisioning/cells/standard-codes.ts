@@ -19,11 +19,18 @@ export const currencyCell = createTextCell()
 
 export const countryCell = createTextCell()
   .transform((code) => code.toUpperCase())
-  .refine((code) => /^[A-Z]{2}$/.test(code), "must be a two-letter ISO 3166 code, such as US");
+  .refine(isCountryCode, "must be a two-letter ISO 3166 code, such as US or GB");
 
 export const timeZoneCell = createTextCell()
   .transform(resolveTimeZone)
   .pipe(z.string("is not a known time zone. Use an IANA name, such as America/Chicago"));
+
+function isCountryCode(code: string): boolean {
+  if (!/^[A-Z]{2}$/.test(code)) return false;
+  const name = new Intl.DisplayNames("en", { type: "region", fallback: "none" }).of(code);
+  // Intl also names aliases such as UK, which a locale replaces with the ISO code.
+  return name !== undefined && new Intl.Locale("en", { region: code }).region === code;
+}
 
 function resolveTimeZone(name: string): string | undefined {
   // Intl also accepts abbreviations and offsets, such as EST, which ignore daylight saving time.

@@ -7,16 +7,19 @@ export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 /** ERP exports write ="000123" to stop a spreadsheet from dropping the zeros. */
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
+/** They also write '000123 for that purpose. */
+const TEXT_PREFIX_PATTERN = /^'+(?=[^'])/;
 const PLAIN_TEXT_PATTERN = /^[!-~]+(?: [!-~]+)*$/;
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NAME\?|[A-Z/0]+!|##+)$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
+const TEXT_FORMAT_HINT = "Format the column as text and enter it again";
 
 /** C1 controls, the replacement character and text such as "Ìàðëÿ" come from a wrong encoding. */
 const UNREADABLE_TEXT_PATTERN = /[\u0080-\u009F\uFFFD]|[\u00A1-\u00FF]{5}/;
 
 /** Returns the cell without its spacing and escaping, or null if it is blank. */
 export function cleanCell(cell: Cell): Cell | null {
-  if (typeof cell === "number") return cell;
+  if (typeof cell !== "string") return cell;
   return unescapeFormula(normalizeText(cell)) || null;
 }
 
@@ -38,7 +41,10 @@ export function createTextCell(maxLength = 200) {
   return z.preprocess(
     (cell) => (typeof cell === "number" ? String(cell) : cell),
     z
-      .string("is required")
+      .string({
+        error: ({ input }) =>
+          input instanceof Date ? `is a date. ${TEXT_FORMAT_HINT}` : "is required",
+      })
       .max(maxLength, `is longer than ${maxLength} characters`)
       .refine((text) => !SPREADSHEET_ERROR_PATTERN.test(text), "is a spreadsheet error")
       .refine(
@@ -50,10 +56,19 @@ export function createTextCell(maxLength = 200) {
 
 /** An identifier, which a spreadsheet may have mistaken for a number. */
 export function createCodeCell(maxLength = 64) {
-  return createTextCell(maxLength).refine(
-    (code) => !SCIENTIFIC_NOTATION_PATTERN.test(code),
-    "is in scientific notation, so digits are lost. Format the column as text and enter it again",
-  );
+  const textCell = createTextCell(maxLength)
+    .transform((code) => code.replace(TEXT_PREFIX_PATTERN, ""))
+    .refine(
+      (code) => !SCIENTIFIC_NOTATION_PATTERN.test(code),
+      `is in scientific notation, so digits are lost. ${TEXT_FORMAT_HINT}`,
+    );
+  return z
+    .unknown()
+    .refine(
+      (cell) => typeof cell !== "number" || Number.isInteger(cell),
+      `is a decimal number, so trailing zeros are lost. ${TEXT_FORMAT_HINT}`,
+    )
+    .pipe(textCell);
 }
 
 export const booleanCell = createTextCell().pipe(

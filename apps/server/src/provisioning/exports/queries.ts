@@ -53,11 +53,15 @@ const usersQuery: ExportQuery = {
     order by email collate "C"`,
 };
 
+/** Writes 1.125 as 1.1250, which an import cannot also read as 1125. */
+const unambiguousPrice = sql`case when unit_price >= 1 and scale(unit_price) = 3
+  then round(unit_price, 4) else unit_price end`;
+
 const catalogQuery: ExportQuery = {
   filters: [],
   buildSql: () => sql`
     select id as item_number, description, unit_of_measure, pack_size, barcode, pack_barcode,
-      unit_price, ${selectYesOrNo(sql`active`)} as active
+      ${unambiguousPrice} as unit_price, ${selectYesOrNo(sql`active`)} as active
     from catalog_items
     order by id collate "C"`,
 };

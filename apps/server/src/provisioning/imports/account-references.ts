@@ -1,7 +1,7 @@
 import type { Database } from "../../db/database.ts";
+import { matchesAny } from "../../db/matches-any.ts";
 import { accounts } from "../../db/schema/accounts.ts";
 import type { ImportContext, ImportRow } from "./importer.ts";
-import { matchesAny } from "./queries.ts";
 
 export type Account = typeof accounts.$inferSelect;
 

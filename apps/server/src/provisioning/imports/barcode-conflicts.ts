@@ -1,11 +1,12 @@
 import { sql } from "drizzle-orm";
 
+import { normalizeBarcode } from "../../catalog/barcodes.ts";
 import type { CatalogItem } from "../../catalog/schemas.ts";
 import type { Database } from "../../db/database.ts";
 import { iterateBatches } from "./batches.ts";
 import type { Change, ImportContext } from "./importer.ts";
 
-/** A scan of any of these identifies an item, so no value may occur on two items. */
+/** A scan of any of these identifies an item. */
 const CODE_FIELDS = [
   { field: "id", column: "item_number" },
   { field: "barcode", column: "barcode" },
@@ -22,51 +23,76 @@ export async function reportBarcodeConflicts(
   const codeChanges = changes.filter(({ before, after }) =>
     CODE_FIELDS.some(({ field }) => before?.[field] !== after[field]),
   );
-  const itemIdsByCode = await loadRetainedCodes(codeChanges, context);
+  const itemsByCode = await loadRetainedCodes(codeChanges, context);
 
   for (const { rowNumber, after } of codeChanges) {
     for (const { field, column } of CODE_FIELDS) {
       const value = after[field];
       if (value === null) continue;
-      const ownerId = itemIdsByCode.get(value);
-      if (ownerId === undefined) {
-        itemIdsByCode.set(value, after.id);
-      } else if (ownerId !== after.id) {
-        const message = `already identifies item "${ownerId}". A barcode can belong to only one item`;
+      const code = normalizeBarcode(value);
+      const owner = itemsByCode.get(code);
+      if (!owner) {
+        itemsByCode.set(code, after);
+      } else if (isConflict(code, owner, after)) {
+        const message = `already identifies item "${owner.id}". A barcode can belong to only one item`;
         context.errors.add({ rowNumber, column, value, message });
       }
     }
   }
 }
 
-/** Maps code to item number for stored items that share a code with `changes` and keep theirs. */
+/** Two item numbers may differ only in leading zeros, because a scan matches its exact text first. */
+function isConflict(code: string, first: ItemCodes, second: ItemCodes): boolean {
+  return first.id !== second.id && [first, second].flatMap(listBarcodes).includes(code);
+}
+
+/** Maps normalized code to item for stored items that share a code with `changes` and keep theirs. */
 async function loadRetainedCodes(
   changes: Change<ItemCodes>[],
   { transaction, onProgress }: ImportContext,
-): Promise<Map<string, string>> {
+): Promise<Map<string, ItemCodes>> {
   const changedItemIds = new Set(changes.map((change) => change.before?.id));
-  const itemIdsByCode = new Map<string, string>();
+  const itemsByCode = new Map<string, ItemCodes>();
 
   for (const batch of iterateBatches(changes, "Checking barcodes", onProgress)) {
-    const codes = batch.flatMap((change) => listCodes(change.after));
-    for (const item of await findItemsByCodes(transaction, codes)) {
+    const items = batch.map((change) => change.after);
+    for (const item of await findItemsWithSharedCodes(transaction, items)) {
       if (changedItemIds.has(item.id)) continue;
-      for (const code of listCodes(item)) itemIdsByCode.set(code, item.id);
+      for (const code of listNormalizedCodes(item)) itemsByCode.set(code, item);
     }
   }
-  return itemIdsByCode;
+  return itemsByCode;
 }
 
-async function findItemsByCodes(transaction: Database, codes: string[]): Promise<ItemCodes[]> {
+async function findItemsWithSharedCodes(
+  transaction: Database,
+  items: ItemCodes[],
+): Promise<ItemCodes[]> {
+  const itemNumbers = items.flatMap(listBarcodes).flatMap(listZeroPaddedForms);
+  const barcodes = items.flatMap(listNormalizedCodes);
   const { rows } = await transaction.execute<ItemCodes>(sql`
-    with codes as (select json_array_elements_text(${JSON.stringify(codes)}) as code)
-    select id, barcode, pack_barcode as "packBarcode" from catalog_items join codes on code = id
-    union select id, barcode, pack_barcode from catalog_items join codes on code = barcode
-    union select id, barcode, pack_barcode from catalog_items join codes on code = pack_barcode
+    with item_numbers as (select json_array_elements_text(${JSON.stringify(itemNumbers)}) as code),
+      barcodes as (select json_array_elements_text(${JSON.stringify(barcodes)}) as code)
+    select id, barcode, pack_barcode as "packBarcode" from catalog_items join item_numbers on code = id
+    union select id, barcode, pack_barcode from catalog_items join barcodes on code = barcode
+    union select id, barcode, pack_barcode from catalog_items join barcodes on code = pack_barcode
   `);
   return rows;
 }
 
-function listCodes(item: ItemCodes): string[] {
-  return CODE_FIELDS.map(({ field }) => item[field]).filter((code) => code !== null);
+function listBarcodes({ barcode, packBarcode }: ItemCodes): string[] {
+  return [barcode, packBarcode].filter((code) => code !== null);
+}
+
+function listNormalizedCodes(item: ItemCodes): string[] {
+  return [normalizeBarcode(item.id), ...listBarcodes(item)];
+}
+
+function listZeroPaddedForms(code: string): string[] {
+  if (!/^\d{8,14}$/.test(code)) return [code];
+  const digits = code.replace(/^0+/, "").padStart(8, "0");
+  return Array.from(
+    { length: 14 - digits.length + 1 },
+    (_, zeroCount) => "0".repeat(zeroCount) + digits,
+  );
 }

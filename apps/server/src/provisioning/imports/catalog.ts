@@ -4,6 +4,7 @@ import { catalogItemColumns } from "../../catalog/catalog-items.ts";
 import type { CatalogItem } from "../../catalog/schemas.ts";
 import { getCatalogVersion, recordCatalogChange } from "../../catalog/version.ts";
 import type { Database } from "../../db/database.ts";
+import { matchesAny } from "../../db/matches-any.ts";
 import { catalogItems } from "../../db/schema/catalog.ts";
 import { MAX_ITEM_NUMBER_LENGTH, MAX_QUANTITY } from "../../limits.ts";
 import { barcodeCell } from "../cells/barcode.ts";
@@ -17,20 +18,21 @@ import {
   type Change,
   type Importer,
   type ImportRow,
-  isEffectiveChange,
+  isInsertOrUpdate,
   mergeOptional,
 } from "./importer.ts";
-import { reportLostLeadingZeros } from "./leading-zeros.ts";
-import { matchesAny } from "./queries.ts";
+import { reportReformattedKeys } from "./reformatted-codes.ts";
+import { reportUnitChanges } from "./unit-changes.ts";
 
 const MAX_CATALOG_ITEM_COUNT = 1_000_000;
 const MAX_DESCRIPTION_LENGTH = 500;
 
 type CatalogValues = z.output<ReturnType<typeof createRowSchema>>;
 
+const identifierSchema = z.object({ item_number: createCodeCell(MAX_ITEM_NUMBER_LENGTH) });
+
 function createRowSchema({ decimalSeparator }: CellFormat) {
-  return z.object({
-    item_number: createCodeCell(MAX_ITEM_NUMBER_LENGTH),
+  return identifierSchema.extend({
     description: createTextCell(MAX_DESCRIPTION_LENGTH),
     unit_of_measure: unitCell,
     pack_size: createIntegerCell(1, MAX_QUANTITY, decimalSeparator),
@@ -41,10 +43,11 @@ function createRowSchema({ decimalSeparator }: CellFormat) {
   });
 }
 
-export const catalogImporter: Importer<CatalogValues> = {
+export const catalogImporter: Importer<CatalogValues, z.output<typeof identifierSchema>> = {
   table: catalogItems,
   createRowSchema,
   numberColumns: ["pack_size", "unit_price"],
+  identifierSchema,
   keyColumn: "item_number",
   getKey: (values) => values.item_number,
 
@@ -57,7 +60,8 @@ export const catalogImporter: Importer<CatalogValues> = {
     const updatedItemIds = changes.flatMap((change) => change.before?.id ?? []);
 
     await assertCatalogCapacity(transaction, changes.length - updatedItemIds.length);
-    await reportLostLeadingZeros(rows, "item_number", catalogItems.id, context);
+    await reportReformattedKeys(rows, "item_number", catalogItems.id, context);
+    await reportUnitChanges(changes, context);
     await reportBarcodeConflicts(changes, context);
     // Search reads items by item number, which is faster when they are stored in that order.
     changes.sort((left, right) => (left.after.id < right.after.id ? -1 : 1));
@@ -78,7 +82,7 @@ async function findChanges(transaction: Database, rows: ImportRow<CatalogValues>
       const before = itemsById.get(values.item_number);
       return { rowNumber, before, after: mergeItem(values, before) };
     })
-    .filter(isEffectiveChange);
+    .filter(isInsertOrUpdate);
 }
 
 /** A stored 8.5 must equal an imported 8.50. */

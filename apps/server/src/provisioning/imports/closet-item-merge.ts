@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
 import type { closetItems } from "../../db/schema/closets.ts";
-import { type Change, type ImportRow, isEffectiveChange } from "./importer.ts";
+import { type Change, type ImportRow, isInsertOrUpdate } from "./importer.ts";
 
-export type ClosetItem = typeof closetItems.$inferSelect;
+export type ClosetItemRecord = typeof closetItems.$inferSelect;
 
 interface ItemValues {
   item_number: string;
@@ -13,16 +13,16 @@ interface ItemValues {
 }
 
 interface MatchedRow extends ImportRow<ItemValues> {
-  before: ClosetItem | undefined;
+  before: ClosetItemRecord | undefined;
 }
 
 /** Merges a file's rows for one closet. Only `overwrite` changes an item that the closet has had. */
 export function mergeClosetItems(
   closetId: string,
   rows: ImportRow<ItemValues>[],
-  storedItems: ClosetItem[],
+  storedItems: ClosetItemRecord[],
   overwrite: boolean,
-): { changes: Change<ClosetItem>[]; keptRowCount: number } {
+): { changes: Change<ClosetItemRecord>[]; unappliedRowCount: number } {
   const itemsByNumber = new Map(storedItems.map((item) => [item.catalogItemId, item]));
   const matchedRows = rows
     .toSorted((left, right) => getSequence(left) - getSequence(right))
@@ -44,8 +44,8 @@ export function mergeClosetItems(
     },
   }));
   return {
-    changes: changes.filter(isEffectiveChange),
-    keptRowCount: overwrite ? 0 : matchedRows.filter(differsFromStoredItem).length,
+    changes: changes.filter(isInsertOrUpdate),
+    unappliedRowCount: overwrite ? 0 : matchedRows.filter(differsFromStoredItem).length,
   };
 }
 
@@ -55,15 +55,16 @@ function getSequence(row: ImportRow<ItemValues>): number {
 }
 
 /**
- * Returns a function from an index of `rows` to a sort order. The rows share out the positions that
- * their items already hold, then append, so an item that the file omits never moves.
+ * Returns a function from an index of `rows` to a sort order. The rows reuse the sort orders that
+ * their items already have, then append, so an item that the file omits never moves.
  */
-function allocateSortOrders(rows: MatchedRow[], storedItems: ClosetItem[]) {
-  const heldSortOrders = rows
+function allocateSortOrders(rows: MatchedRow[], storedItems: ClosetItemRecord[]) {
+  const existingSortOrders = rows
     .flatMap(({ before }) => (before?.active ? before.sortOrder : []))
     .toSorted((left, right) => left - right);
   const nextSortOrder = Math.max(-1, ...storedItems.map((item) => item.sortOrder)) + 1;
-  return (index: number) => heldSortOrders[index] ?? nextSortOrder + index - heldSortOrders.length;
+  return (index: number) =>
+    existingSortOrders[index] ?? nextSortOrder + index - existingSortOrders.length;
 }
 
 function differsFromStoredItem({ values, before }: MatchedRow): boolean {

@@ -2,53 +2,53 @@ import { z } from "zod";
 
 import { incrementItemsVersions } from "../../closets/items-version.ts";
 import type { Database } from "../../db/database.ts";
+import { matchesAny } from "../../db/matches-any.ts";
 import { catalogItems } from "../../db/schema/catalog.ts";
 import { closetItems } from "../../db/schema/closets.ts";
 import { MAX_CLOSET_ITEM_COUNT, MAX_ITEM_NUMBER_LENGTH, MAX_QUANTITY } from "../../limits.ts";
 import { createIntegerCell } from "../cells/number.ts";
 import { createCodeCell, createTextCell } from "../cells/text.ts";
-import { resolveAccounts } from "./account-references.ts";
-import { type ClosetItem, mergeClosetItems } from "./closet-item-merge.ts";
-import { getClosetKey, lockClosets } from "./closet-references.ts";
+import { type ClosetItemRecord, mergeClosetItems } from "./closet-item-merge.ts";
+import { type ClosetRow, getClosetKey, resolveClosets } from "./closet-references.ts";
 import type { CellFormat, Change, ImportContext, Importer, ImportRow } from "./importer.ts";
-import { matchesAny } from "./queries.ts";
 import type { RowErrors } from "./row-errors.ts";
 
 type ClosetItemValues = z.output<ReturnType<typeof createRowSchema>>;
+type Identifiers = z.output<typeof identifierSchema>;
 type ClosetItemRow = ImportRow<ClosetItemValues>;
 
 interface ClosetGroup {
   closetName: string;
   rows: ClosetItemRow[];
-  storedItems: ClosetItem[];
+  storedItems: ClosetItemRecord[];
 }
+
+const identifierSchema = z.object({
+  erp_customer_code: createCodeCell(),
+  closet_name: createTextCell(),
+  item_number: createCodeCell(MAX_ITEM_NUMBER_LENGTH),
+});
 
 function createRowSchema({ decimalSeparator }: CellFormat) {
   const integerCell = createIntegerCell(0, MAX_QUANTITY, decimalSeparator);
-  return z
-    .object({
-      erp_customer_code: createCodeCell(),
-      closet_name: createTextCell(),
-      item_number: createCodeCell(MAX_ITEM_NUMBER_LENGTH),
-      par: integerCell,
-      max: integerCell,
-      sequence: integerCell.nullish(),
-    })
+  return identifierSchema
+    .extend({ par: integerCell, max: integerCell, sequence: integerCell.nullish() })
     .refine((row) => row.max >= row.par, { path: ["max"], error: "is below par" });
 }
 
-export const closetItemImporter: Importer<ClosetItemValues> = {
+export const closetItemImporter: Importer<ClosetItemValues, Identifiers> = {
   table: closetItems,
   createRowSchema,
   numberColumns: ["par", "max", "sequence"],
+  identifierSchema,
   keyColumn: "item_number",
   getKey: (values) =>
     `${getClosetKey(values.erp_customer_code, values.closet_name)}\n${values.item_number}`,
+  checkReferences: resolveReferences,
 
   async planChanges(rows, context) {
     const { transaction, errors, overwrite } = context;
-    await reportUnknownItems(rows, context);
-    const groupsByClosetId = await groupRowsByCloset(rows, context);
+    const groupsByClosetId = groupRowsByCloset(await resolveReferences(rows, context));
     await addStoredItems(transaction, groupsByClosetId);
 
     const plans = [...groupsByClosetId].map(([closetId, group]) => {
@@ -60,13 +60,24 @@ export const closetItemImporter: Importer<ClosetItemValues> = {
     const changedClosetIds = new Set(changes.map((change) => change.after.closetId));
     return {
       changes,
-      keptRowCount: plans.reduce((sum, plan) => sum + plan.keptRowCount, 0),
+      unappliedRowCount: plans.reduce((sum, plan) => sum + plan.unappliedRowCount, 0),
       onSaved: () => incrementItemsVersions(transaction, [...changedClosetIds]),
     };
   },
 };
 
-async function reportUnknownItems(rows: ClosetItemRow[], { transaction, errors }: ImportContext) {
+async function resolveReferences<Values extends Identifiers>(
+  rows: ImportRow<Values>[],
+  context: ImportContext,
+) {
+  await reportUnknownItems(rows, context);
+  return resolveClosets(rows, context);
+}
+
+async function reportUnknownItems(
+  rows: ImportRow<Identifiers>[],
+  { transaction, errors }: ImportContext,
+) {
   const itemNumbers = rows.map((row) => row.values.item_number);
   const knownItems = await transaction
     .select({ id: catalogItems.id })
@@ -81,21 +92,14 @@ async function reportUnknownItems(rows: ClosetItemRow[], { transaction, errors }
   }
 }
 
-/** Adds an error for each row whose account or closet is unknown. */
-async function groupRowsByCloset(rows: ClosetItemRow[], context: ImportContext) {
-  const accountRows = await resolveAccounts(rows, context);
-  const closetsByKey = await lockClosets(context.transaction, accountRows);
+function groupRowsByCloset(rows: ClosetRow<ClosetItemValues>[]): Map<string, ClosetGroup> {
   const groupsByClosetId = new Map<string, ClosetGroup>();
-
-  for (const { rowNumber, values, account } of accountRows) {
-    const closetName = values.closet_name;
-    const closet = closetsByKey.get(getClosetKey(account.id, closetName));
-    if (!closet) {
-      const message = `is not a closet of account "${account.erpCustomerCode}". Import the closets first`;
-      context.errors.add({ rowNumber, column: "closet_name", value: closetName, message });
-      continue;
-    }
-    const group = groupsByClosetId.get(closet.id) ?? { closetName, rows: [], storedItems: [] };
+  for (const { rowNumber, values, closet } of rows) {
+    const group = groupsByClosetId.get(closet.id) ?? {
+      closetName: closet.name,
+      rows: [],
+      storedItems: [],
+    };
     group.rows.push({ rowNumber, values });
     groupsByClosetId.set(closet.id, group);
   }
@@ -110,7 +114,11 @@ async function addStoredItems(transaction: Database, groupsByClosetId: Map<strin
   for (const item of storedItems) groupsByClosetId.get(item.closetId)?.storedItems.push(item);
 }
 
-function reportFullCloset(group: ClosetGroup, changes: Change<ClosetItem>[], errors: RowErrors) {
+function reportFullCloset(
+  group: ClosetGroup,
+  changes: Change<ClosetItemRecord>[],
+  errors: RowErrors,
+) {
   const linkedItemCount = group.storedItems.filter((item) => item.active).length;
   const additions = changes.filter((change) => !change.before?.active);
   const firstExcessAddition = additions[MAX_CLOSET_ITEM_COUNT - linkedItemCount];

@@ -3,30 +3,31 @@ import { randomUUID } from "node:crypto";
 import { z } from "zod";
 
 import { getCalendarDate } from "../../counts/schedule.ts";
+import { matchesAny } from "../../db/matches-any.ts";
 import { closets } from "../../db/schema/closets.ts";
 import { generateRandomCode } from "../../random-code.ts";
 import { createDateCell } from "../cells/date.ts";
 import { createIntegerCell } from "../cells/number.ts";
 import { booleanCell, createCodeCell, createTextCell } from "../cells/text.ts";
 import { type AccountRow, resolveAccounts } from "./account-references.ts";
-import { type Closet, getClosetKey, lockClosets } from "./closet-references.ts";
+import { type ClosetRecord, getClosetKey, lockClosets } from "./closet-references.ts";
 import {
   type CellFormat,
   type Change,
   type ImportContext,
   type Importer,
-  isEffectiveChange,
+  isInsertOrUpdate,
 } from "./importer.ts";
-import { matchesAny } from "./queries.ts";
+import { describeReformattedCode, isReformattedCode } from "./reformatted-codes.ts";
 
 const MAX_COUNT_FREQUENCY_DAYS = 730;
 
 type ClosetValues = z.output<ReturnType<typeof createRowSchema>>;
 
+const identifierSchema = z.object({ erp_customer_code: createCodeCell(), name: createTextCell() });
+
 function createRowSchema({ decimalSeparator, dateOrder }: CellFormat) {
-  return z.object({
-    erp_customer_code: createCodeCell(),
-    name: createTextCell(),
+  return identifierSchema.extend({
     location: createTextCell(),
     count_frequency_days: createIntegerCell(1, MAX_COUNT_FREQUENCY_DAYS, decimalSeparator),
     next_due_date: createDateCell(dateOrder).nullish(),
@@ -35,12 +36,14 @@ function createRowSchema({ decimalSeparator, dateOrder }: CellFormat) {
   });
 }
 
-export const closetImporter: Importer<ClosetValues> = {
+export const closetImporter: Importer<ClosetValues, z.output<typeof identifierSchema>> = {
   table: closets,
   createRowSchema,
   numberColumns: ["count_frequency_days"],
+  identifierSchema,
   keyColumn: "name",
   getKey: (values) => getClosetKey(values.erp_customer_code, values.name),
+  checkReferences: resolveAccounts,
 
   async planChanges(rows, context) {
     const accountRows = await resolveAccounts(rows, context);
@@ -49,23 +52,26 @@ export const closetImporter: Importer<ClosetValues> = {
       const before = closetsByKey.get(getClosetKey(row.account.id, row.values.name));
       return { ...row, before, after: mergeCloset(row, before, context) };
     });
-    const changes = mergedRows.filter(isEffectiveChange);
+    const changes = mergedRows.filter(isInsertOrUpdate);
 
+    reportReformattedQrCodes(changes, context);
     await reportQrCodeConflicts(changes, context);
-    const keptRows = mergedRows.filter(({ values, after }) => hasUnappliedValues(values, after));
-    return { changes, keptRowCount: keptRows.length };
+    const unappliedRows = mergedRows.filter(({ values, after }) =>
+      hasUnappliedValues(values, after),
+    );
+    return { changes, unappliedRowCount: unappliedRows.length };
   },
 };
 
 function mergeCloset(
   { values, account }: AccountRow<ClosetValues>,
-  stored: Closet | undefined,
+  stored: ClosetRecord | undefined,
   { overwrite, now }: ImportContext,
-): Closet {
+): ClosetRecord {
   // Counts move the due date and labels carry the QR code, so an old file must not reset them.
-  const kept = overwrite ? undefined : stored;
-  const nextDueDate = kept?.nextDueDate ?? values.next_due_date ?? stored?.nextDueDate;
-  const qrCode = kept?.qrCode ?? values.qr_code ?? stored?.qrCode;
+  const protectedValues = overwrite ? undefined : stored;
+  const nextDueDate = protectedValues?.nextDueDate ?? values.next_due_date ?? stored?.nextDueDate;
+  const qrCode = protectedValues?.qrCode ?? values.qr_code ?? stored?.qrCode;
   return {
     id: stored?.id ?? randomUUID(),
     accountId: account.id,
@@ -78,18 +84,29 @@ function mergeCloset(
   };
 }
 
-function hasUnappliedValues(values: ClosetValues, { nextDueDate, qrCode }: Closet): boolean {
+function hasUnappliedValues(values: ClosetValues, { nextDueDate, qrCode }: ClosetRecord): boolean {
   return (
     (values.next_due_date ?? nextDueDate) !== nextDueDate || (values.qr_code ?? qrCode) !== qrCode
   );
 }
 
+function reportReformattedQrCodes(
+  changes: Change<ClosetRecord>[],
+  { errors }: ImportContext,
+): void {
+  for (const { rowNumber, before, after } of changes) {
+    if (!before || !isReformattedCode(after.qrCode, before.qrCode)) continue;
+    const message = describeReformattedCode(before.qrCode);
+    errors.add({ rowNumber, column: "qr_code", value: after.qrCode, message });
+  }
+}
+
 async function reportQrCodeConflicts(
-  changes: Change<Closet>[],
+  changes: Change<ClosetRecord>[],
   { transaction, errors }: ImportContext,
 ): Promise<void> {
   const qrCodes = changes.map((change) => change.after.qrCode);
-  const owners: Closet[] = await transaction
+  const owners: ClosetRecord[] = await transaction
     .select()
     .from(closets)
     .where(matchesAny(closets.qrCode, qrCodes));

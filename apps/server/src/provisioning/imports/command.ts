@@ -62,14 +62,15 @@ async function runWithProgressBar<Result>(
 }
 
 function printSummary(kind: ImportKind, summary: ImportSummary): void {
-  const { createdCount, updatedCount, unchangedCount, keptRowCount, ignoredHeadings } = summary;
+  const { createdCount, updatedCount, unchangedCount, unappliedRowCount, ignoredHeadings } =
+    summary;
   console.log(
     `${kind}: ${createdCount} created, ${updatedCount} updated, ${unchangedCount} unchanged.`,
   );
   if (ignoredHeadings.length > 0) console.log(`Ignored columns: ${ignoredHeadings.join(", ")}.`);
-  if (keptRowCount > 0) {
+  if (unappliedRowCount > 0) {
     console.log(
-      `Rows that keep a stored value that differs from the file: ${keptRowCount}. Pass --overwrite to replace such values.`,
+      `Rows that keep a stored value that differs from the file: ${unappliedRowCount}. Pass --overwrite to replace such values.`,
     );
   }
 }

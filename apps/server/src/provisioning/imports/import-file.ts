@@ -35,7 +35,7 @@ export interface ImportSummary {
   createdCount: number;
   updatedCount: number;
   unchangedCount: number;
-  keptRowCount: number;
+  unappliedRowCount: number;
   ignoredHeadings: Cell[];
 }
 
@@ -47,14 +47,20 @@ export async function importFile(
   options: ImportOptions = {},
 ): Promise<ImportSummary> {
   const { dryRun = false, overwrite = false, now = new Date(), onProgress } = options;
-  const importer: Importer<unknown> = IMPORTERS[kind];
+  const importer: Importer<unknown, unknown> = IMPORTERS[kind];
   const errors = new RowErrors();
-  const { rows, ignoredHeadings } = await readRows(importer, filePath, options, errors);
+  const { rows, invalidRows, ignoredHeadings } = await readRows(
+    importer,
+    filePath,
+    options,
+    errors,
+  );
 
-  const { changes, keptRowCount = 0 } = await database.transaction(async (transaction) => {
+  const { changes, unappliedRowCount = 0 } = await database.transaction(async (transaction) => {
     // Concurrent imports could each pass a check, such as barcode uniqueness, and break it together.
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('import'))`);
     const context = { transaction, errors, overwrite, now, onProgress };
+    await importer.checkReferences?.(invalidRows, context);
     const plan = await importer.planChanges(rows, context);
     errors.assertEmpty();
     if (!dryRun && plan.changes.length > 0) await savePlan(importer.table, plan, context);
@@ -66,7 +72,7 @@ export async function importFile(
     createdCount: changes.length - updatedCount,
     updatedCount,
     unchangedCount: rows.length - changes.length,
-    keptRowCount,
+    unappliedRowCount,
     ignoredHeadings,
   };
 }

@@ -15,7 +15,7 @@ export interface CellFormat {
 
 export interface ImportRow<Values> {
   rowNumber: number;
-  /** An optional column is null if its cell is blank, and undefined if the file lacks the cell. */
+  /** An optional column is null if its cell is blank, and undefined if the file lacks the column. */
   values: Values;
 }
 
@@ -40,25 +40,29 @@ export interface Change<Entity extends ImportRecord = ImportRecord> {
 export interface ImportPlan {
   changes: Change[];
   /** The number of rows with values that only --overwrite would apply. */
-  keptRowCount?: number;
+  unappliedRowCount?: number;
   /** Runs in the transaction, after at least one change has been written. */
   onSaved?: () => Promise<void>;
 }
 
 /** The rules of one kind of import file. */
-export interface Importer<Values> {
+export interface Importer<Values extends Identifiers, Identifiers> {
   table: PgTable;
   /** The row schema's keys are the file's columns. */
   createRowSchema(format: CellFormat): z.ZodObject & z.ZodType<Values>;
   numberColumns: string[];
+  /** The columns that identify the row's record and those that it refers to. */
+  identifierSchema: z.ZodType<Identifiers>;
   /** The column under which a repeated key is reported. */
   keyColumn: string;
-  getKey(values: Values): string;
+  getKey(identifiers: Identifiers): string;
+  /** Reports the unknown references of invalid rows, which `planChanges` does not receive. */
+  checkReferences?(rows: ImportRow<Identifiers>[], context: ImportContext): Promise<unknown>;
   /** Compares the rows with the database and adds to `context.errors`. Writes nothing. */
   planChanges(rows: ImportRow<Values>[], context: ImportContext): Promise<ImportPlan>;
 }
 
-export function isEffectiveChange({ before, after }: Change): boolean {
+export function isInsertOrUpdate({ before, after }: Change): boolean {
   return !before || Object.keys(after).some((key) => after[key] !== before[key]);
 }
 

@@ -1,14 +1,9 @@
-import { getTableColumns, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { getTableColumns, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
 
 import type { Database } from "../../db/database.ts";
 import type { ImportRecord } from "./importer.ts";
-
-/** Unlike `inArray`, binds one parameter. PostgreSQL allows only 65,535 in a statement. */
-export function matchesAny(expression: SQLWrapper, values: string[]): SQL {
-  return sql`${expression} = any(${sql.param([...new Set(values)])})`;
-}
 
 /**
  * Inserts or updates by id the columns that the records have. It binds one JSON parameter, which is

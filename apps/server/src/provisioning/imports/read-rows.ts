@@ -18,13 +18,19 @@ interface Column {
   index: number;
 }
 
-/** Returns the file's valid rows, and adds an error for each of the others. */
-export async function readRows<Values>(
-  importer: Importer<Values>,
+interface ParsedRows<Values, Identifiers> {
+  rows: ImportRow<Values>[];
+  /** The rows with an invalid cell but valid identifiers. */
+  invalidRows: ImportRow<Identifiers>[];
+}
+
+/** Adds an error for each invalid cell and repeated key. */
+export async function readRows<Values extends Identifiers, Identifiers>(
+  importer: Importer<Values, Identifiers>,
   filePath: string,
   options: ReadOptions,
   errors: RowErrors,
-): Promise<{ rows: ImportRow<Values>[]; ignoredHeadings: Cell[] }> {
+): Promise<ParsedRows<Values, Identifiers> & { ignoredHeadings: Cell[] }> {
   const { shape } = importer.createRowSchema({});
   const columnNames = Object.keys(shape);
   const requiredColumns = columnNames.filter((name) => !shape[name].safeParse(undefined).success);
@@ -36,16 +42,14 @@ export async function readRows<Values>(
     decimalSeparator: options.decimalSeparator ?? inferDecimalSeparator(table, numberColumns),
   };
 
-  const parseRow = createRowParser(importer, format, columns, errors);
-  const rows: ImportRow<Values>[] = [];
+  const { addRow, parsedRows } = createRowCollector(importer, format, columns, errors);
   for (const batch of iterateBatches(table.rows, "Reading", options.onProgress)) {
     for (const sheetRow of batch) {
       reportExtraCell(sheetRow, table.headings.length, errors);
-      const row = parseRow(sheetRow);
-      if (row) rows.push(row);
+      addRow(sheetRow);
     }
   }
-  return { rows, ignoredHeadings: listIgnoredHeadings(table.headings, columns) };
+  return { ...parsedRows, ignoredHeadings: listIgnoredHeadings(table.headings, columns) };
 }
 
 function locateColumns(headings: Cell[], columnNames: string[]): Column[] {
@@ -66,9 +70,7 @@ function listIgnoredHeadings(headings: Cell[], columns: Column[]): Cell[] {
 
 function inferDecimalSeparator(table: Table, columns: Column[]): DecimalSeparator | undefined {
   const cells = columns.flatMap(({ index }) => table.rows.map((row) => row.cells[index] ?? ""));
-  // Spreadsheets separate cells with commas only in locales that write a decimal point.
-  const defaultSeparator = table.delimiter === "," ? "point" : undefined;
-  return detectDecimalSeparator([...new Set(cells)].map(cleanCell), defaultSeparator);
+  return detectDecimalSeparator([...new Set(cells)].map(cleanCell));
 }
 
 /** A cell past the header is the sign of an unquoted separator, which shifts the later cells. */
@@ -83,8 +85,8 @@ function reportExtraCell({ rowNumber, cells }: SheetRow, columnCount: number, er
   });
 }
 
-function createRowParser<Values>(
-  importer: Importer<Values>,
+function createRowCollector<Values extends Identifiers, Identifiers>(
+  importer: Importer<Values, Identifiers>,
   format: CellFormat,
   columns: Column[],
   errors: RowErrors,
@@ -92,33 +94,34 @@ function createRowParser<Values>(
   // Compiling saves about a quarter of the CPU time of a large import.
   const rowSchema: z.ZodType<Values> = z.compile(importer.createRowSchema(format));
   const rowNumbersByKey = new Map<string, number>();
+  const parsedRows: ParsedRows<Values, Identifiers> = { rows: [], invalidRows: [] };
 
-  return function parseRow({ rowNumber, cells }: SheetRow): ImportRow<Values> | undefined {
+  function addRow({ rowNumber, cells }: SheetRow): void {
     const cellsByColumn = getCellsByColumn(cells, columns);
     const addError = (column: string, message: string) =>
       errors.add({ rowNumber, column, value: cellsByColumn[column], message });
 
-    const result = rowSchema.safeParse(cellsByColumn);
-    if (!result.success) {
-      for (const issue of result.error.issues) addError(String(issue.path[0]), issue.message);
-      return undefined;
-    }
-    const key = importer.getKey(result.data);
+    const { data: values, error } = rowSchema.safeParse(cellsByColumn);
+    for (const issue of error?.issues ?? []) addError(String(issue.path[0]), issue.message);
+    const identifiers = values ?? importer.identifierSchema.safeParse(cellsByColumn).data;
+    if (!identifiers) return;
+
+    const key = importer.getKey(identifiers);
     const firstRowNumber = rowNumbersByKey.get(key);
     if (firstRowNumber !== undefined) {
       addError(importer.keyColumn, `is a duplicate of row ${firstRowNumber}`);
-      return undefined;
+      return;
     }
     rowNumbersByKey.set(key, rowNumber);
-    return { rowNumber, values: result.data };
-  };
+    if (values) parsedRows.rows.push({ rowNumber, values });
+    else parsedRows.invalidRows.push({ rowNumber, values: identifiers });
+  }
+
+  return { addRow, parsedRows };
 }
 
 function getCellsByColumn(cells: Cell[], columns: Column[]): Record<string, Cell | null> {
   const cellsByColumn: Record<string, Cell | null> = {};
-  for (const { name, index } of columns) {
-    const cell = cells[index];
-    if (cell !== undefined) cellsByColumn[name] = cleanCell(cell);
-  }
+  for (const { name, index } of columns) cellsByColumn[name] = cleanCell(cells[index] ?? "");
   return cellsByColumn;
 }

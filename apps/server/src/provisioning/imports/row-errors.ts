@@ -1,4 +1,4 @@
-import type { Cell } from "../tables/sheet.ts";
+import { type Cell, formatCell } from "../tables/sheet.ts";
 
 const MAX_ERROR_COUNT = 200;
 const MAX_VALUE_LENGTH = 80;
@@ -45,6 +45,6 @@ export class RowErrors {
 function quoteValue(value: RowError["value"]): string {
   if (value === null || value === undefined) return "a value";
   // A control character would garble the terminal.
-  const text = String(value).replaceAll(/\p{Cc}/gu, "\uFFFD");
+  const text = formatCell(value).replaceAll(/\p{Cc}/gu, "\uFFFD");
   return text.length > MAX_VALUE_LENGTH ? `"${text.slice(0, MAX_VALUE_LENGTH)}…"` : `"${text}"`;
 }

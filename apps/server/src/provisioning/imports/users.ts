@@ -3,27 +3,35 @@ import { randomUUID } from "node:crypto";
 import { z } from "zod";
 
 import type { Database } from "../../db/database.ts";
+import { matchesAny } from "../../db/matches-any.ts";
 import { userRole, users } from "../../db/schema/auth.ts";
 import { createCodeCell, createTextCell } from "../cells/text.ts";
 import { resolveAccounts } from "./account-references.ts";
-import { type Importer, isEffectiveChange } from "./importer.ts";
-import { matchesAny } from "./queries.ts";
+import { type Importer, isInsertOrUpdate } from "./importer.ts";
 
 const lowerCaseCell = createTextCell().transform((text) => text.toLowerCase());
 
-const rowSchema = z.object({
+const identifierSchema = z.object({
   email: lowerCaseCell.pipe(z.email("is not an email address")),
   erp_customer_code: createCodeCell(),
+});
+
+const rowSchema = identifierSchema.extend({
   display_name: createTextCell(),
   role: lowerCaseCell.pipe(z.enum(userRole.enumValues, "must be counter or admin")),
 });
 
-export const userImporter: Importer<z.output<typeof rowSchema>> = {
+export const userImporter: Importer<
+  z.output<typeof rowSchema>,
+  z.output<typeof identifierSchema>
+> = {
   table: users,
   createRowSchema: () => rowSchema,
   numberColumns: [],
+  identifierSchema,
   keyColumn: "email",
   getKey: (values) => values.email,
+  checkReferences: resolveAccounts,
 
   async planChanges(rows, context) {
     const emails = rows.map((row) => row.values.email);
@@ -39,7 +47,7 @@ export const userImporter: Importer<z.output<typeof rowSchema>> = {
       const id = before?.id ?? randomUUID();
       return { rowNumber, before, after: { id, accountId: account.id, email, displayName, role } };
     });
-    return { changes: changes.filter(isEffectiveChange) };
+    return { changes: changes.filter(isInsertOrUpdate) };
   },
 };
 

@@ -33,12 +33,7 @@ export function registerLabelsCommand(program: Command, runWithDatabase: RunWith
     });
 }
 
-function printSummary({ labelCount, sheet, missingCharacters }: LabelDocument, outputPath: string) {
+function printSummary({ labelCount, sheet }: LabelDocument, outputPath: string) {
   const labels = `${labelCount} ${labelCount === 1 ? "label" : "labels"}`;
   console.log(`Wrote ${labels} to ${outputPath}. Print at actual size on ${sheet.productName}.`);
-  if (missingCharacters.size > 0) {
-    console.warn(
-      `These characters print as boxes: ${[...missingCharacters].join(" ")}. Pass --font with a font that has them.`,
-    );
-  }
 }

@@ -36,14 +36,14 @@ interface TextStyle {
 
 /** A PDF of label sheets. */
 export class LabelDocument {
-  /** The characters drawn so far that their font lacks. They print as empty boxes. */
-  readonly missingCharacters = new Set<string>();
   labelCount = 0;
 
   readonly sheet: LabelSheet;
   readonly #pdf: PDFKit.PDFDocument;
   readonly #customFontPath: string | undefined;
   readonly #fontsByPath = new Map<string, Font>();
+  /** The characters drawn so far that their font lacks. They would print as empty boxes. */
+  readonly #missingCharacters = new Set<string>();
 
   constructor(sheet: LabelSheet, paperSize: PaperSize, customFontPath?: string) {
     this.sheet = sheet;
@@ -79,7 +79,12 @@ export class LabelDocument {
     return pdf.y - y;
   }
 
-  renderPdf(): Promise<Buffer> {
+  async renderPdf(): Promise<Buffer> {
+    if (this.#missingCharacters.size > 0) {
+      throw new Error(
+        `The fonts lack these characters: ${[...this.#missingCharacters].join(" ")}. Pass --font with a font that has them.`,
+      );
+    }
     this.#pdf.end();
     return buffer(this.#pdf);
   }
@@ -91,7 +96,7 @@ export class LabelDocument {
 
     const path = this.#customFontPath ?? defaultPath;
     for (const character of this.#findMissingCharacters(text, path)) {
-      this.missingCharacters.add(character);
+      this.#missingCharacters.add(character);
     }
     return path;
   }

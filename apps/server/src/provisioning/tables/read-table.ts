@@ -18,8 +18,6 @@ export interface TableOptions {
 export interface Table {
   headings: Cell[];
   rows: SheetRow[];
-  /** Undefined for a workbook. */
-  delimiter?: string;
 }
 
 /** Reads the table that has `requiredColumns` from a CSV or XLSX file. */
@@ -41,7 +39,7 @@ export async function readTable(
   }
   const text = ensureString(bytes, { encoding: options.encoding });
   const delimiter = detectDelimiter(text, requiredColumns);
-  return { ...splitAtHeader(parseCsv(text, delimiter), requiredColumns), delimiter };
+  return splitAtHeader(parseCsv(text, delimiter), requiredColumns);
 }
 
 async function readImportFile(filePath: string): Promise<Buffer> {

@@ -1,7 +1,7 @@
 export const MAX_ROW_COUNT = 1_000_000;
 
-/** A number comes only from a workbook, whose numbers have no ambiguous separators. */
-export type Cell = string | number;
+/** Only a workbook has numbers and dates, which need no guess at a separator or an order. */
+export type Cell = string | number | Date;
 
 export interface SheetRow {
   /** The number that a spreadsheet shows for this row, from 1. */
@@ -17,4 +17,8 @@ export interface Sheet {
 
 export function isBlank(cell: Cell): boolean {
   return typeof cell === "string" && cell.trim() === "";
+}
+
+export function formatCell(cell: Cell): string {
+  return cell instanceof Date ? cell.toISOString().slice(0, "YYYY-MM-DD".length) : String(cell);
 }

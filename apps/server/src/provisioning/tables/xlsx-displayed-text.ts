@@ -1,4 +1,7 @@
 import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from "fflate";
+import { format } from "numfmt";
+
+import { getCodeFormats } from "./xlsx-styles.ts";
 
 const MAX_UNPACKED_MEGABYTES = 500;
 const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
@@ -13,7 +16,7 @@ const MISSING_VALUE_MARKERS = [' t="e"', "</f></c>", "</f><v/>", "</f><v />", "<
 
 /** Captures the cell reference, the style index and the digits of a cell with a whole number. */
 const STYLED_INTEGER_PATTERN =
-  /<c r="(\w+)" s="(\d+)"(?: t="n")?>(?:<f[^>]*>[^<]*(?:<\/f>)?)?<v>(\d+)<\/v>/g;
+  /<c r="(\w+)" s="(\d+)"(?: t="n")?>(?:<f[^>]*>[^<]*(?:<\/f>)?)?<v>(\d{1,15})(?:\.0)?<\/v>/g;
 
 /**
  * Returns the workbook with text in the cells that read-excel-file would misread. It returns #N/A or
@@ -22,16 +25,17 @@ const STYLED_INTEGER_PATTERN =
  */
 export function storeDisplayedText(workbook: Buffer): Buffer {
   const files = unpackWorkbook(workbook);
-  const paddedLengths = getPaddedLengths(strFromU8(files["xl/styles.xml"] ?? new Uint8Array()));
-  const hasPaddedStyle = paddedLengths.some((length) => length > 0);
+  const styles = files["xl/styles.xml"];
+  const codeFormats = styles ? getCodeFormats(strFromU8(styles)) : [];
+  const hasCodeFormat = codeFormats.some((codeFormat) => codeFormat !== undefined);
   const affectedSheets = Object.entries(files).filter(
     ([path, content]) =>
-      WORKSHEET_PATH_PATTERN.test(path) && (hasPaddedStyle || hasCellWithoutValue(content)),
+      WORKSHEET_PATH_PATTERN.test(path) && (hasCodeFormat || hasCellWithoutValue(content)),
   );
   if (affectedSheets.length === 0) return workbook;
 
   for (const [path, content] of affectedSheets) {
-    files[path] = strToU8(rewriteCells(strFromU8(content), paddedLengths));
+    files[path] = strToU8(rewriteCells(strFromU8(content), codeFormats));
   }
   return Buffer.from(zipSync(files, { level: 0 }).buffer);
 }
@@ -49,28 +53,23 @@ function unpackWorkbook(workbook: Buffer): Unzipped {
   });
 }
 
-/** For each cell style, the length to which its number format pads with zeros, or 0. */
-function getPaddedLengths(stylesXml: string): number[] {
-  const formats = stylesXml.matchAll(/<numFmt numFmtId="(\d+)" formatCode="(00+)"/g);
-  const lengthsByFormatId = new Map([...formats].map(([, id, zeros]) => [id, zeros?.length]));
-  const cellStylesXml = /<cellXfs.*<\/cellXfs>/s.exec(stylesXml)?.[0] ?? "";
-  const cellStyles = cellStylesXml.matchAll(/<xf\b(?:[^>]* numFmtId="(\d+)")?/g);
-  return [...cellStyles].map(([, formatId]) => lengthsByFormatId.get(formatId) ?? 0);
-}
-
 function hasCellWithoutValue({ buffer, byteOffset, length }: Uint8Array): boolean {
   const worksheet = Buffer.from(buffer, byteOffset, length);
   return MISSING_VALUE_MARKERS.some((marker) => worksheet.includes(marker));
 }
 
-function rewriteCells(worksheetXml: string, paddedLengths: number[]): string {
-  function padInteger(cellXml: string, reference: string, styleIndex: string, digits: string) {
-    const text = digits.padStart(paddedLengths[Number(styleIndex)] ?? 0, "0");
-    return text === digits ? cellXml : `<c r="${reference}" t="str"><v>${text}</v>`;
+function rewriteCells(worksheetXml: string, codeFormats: (string | undefined)[]): string {
+  function formatInteger(cellXml: string, reference: string, styleIndex: string, digits: string) {
+    const codeFormat = codeFormats[Number(styleIndex)];
+    if (!codeFormat) return cellXml;
+    const text = format(codeFormat, Number(digits))
+      .replaceAll("&", "&amp;")
+      .replaceAll("<", "&lt;");
+    return `<c r="${reference}" t="str"><v>${text}</v>`;
   }
 
   return worksheetXml
     .replaceAll(ERROR_TYPE_PATTERN, '$1t="str"')
     .replaceAll(UNCALCULATED_FORMULA_PATTERN, '$1 t="str"><v>#UNCALCULATED!</v></c>')
-    .replaceAll(STYLED_INTEGER_PATTERN, padInteger);
+    .replaceAll(STYLED_INTEGER_PATTERN, formatInteger);
 }

@@ -5,6 +5,7 @@ import { storeDisplayedText } from "./xlsx-displayed-text.ts";
 
 /** Excel keeps 15 significant digits. Any further digit is binary rounding noise, or lost. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
+const OUT_OF_RANGE_DATE_TEXT = "#####";
 
 export async function parseXlsx(bytes: Buffer): Promise<Sheet[]> {
   try {
@@ -25,8 +26,8 @@ export async function parseXlsx(bytes: Buffer): Promise<Sheet[]> {
 
 function convertToCell(value: unknown): Cell {
   if (typeof value === "string" || typeof value === "boolean") return String(value);
-  if (value instanceof Date) return value.toISOString().slice(0, "YYYY-MM-DD".length);
+  if (value instanceof Date) return Number.isNaN(value.getTime()) ? OUT_OF_RANGE_DATE_TEXT : value;
   if (typeof value !== "number") return "";
   if (value >= 10 ** SIGNIFICANT_DIGIT_COUNT) return value.toExponential();
-  return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  return Number.isInteger(value) ? value : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }

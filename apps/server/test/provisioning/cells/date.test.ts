@@ -12,6 +12,10 @@ test.each([
   "1/25/2027 12:00:00 AM",
   "25-Jan-2027",
   "January 25, 2027",
+  "1/25/27",
+  "25-Jan-27",
+  "25.01.27",
+  new Date("2027-01-25"),
 ])("reads %j as 2027-01-25", (cell) => {
   expect(createDateCell().parse(cell)).toBe("2027-01-25");
 });
@@ -33,7 +37,7 @@ test.each([
   expect(createDateCell(dateOrder).parse("03/04/2027")).toBe(expected);
 });
 
-test.each(["2027-02-29", "1/25/27", "46412", "2027-01-25T23:00:00-08:00", "next week"])(
+test.each(["2027-02-29", "27-01-25", "46412", "2027-01-25T23:00:00-08:00", "next week"])(
   "refuses %j",
   (cell) => {
     expect(() => createDateCell().parse(cell)).toThrow("is not a date");

@@ -31,6 +31,6 @@ test("refuses an unknown currency", () => {
   expect(() => currencyCell.parse("UDS")).toThrow("ISO 4217");
 });
 
-test("refuses a country's name in place of its code", () => {
-  expect(() => countryCell.parse("Canada")).toThrow("two-letter");
+test.each(["Canada", "UK", "XX"])("refuses the country %j", (cell) => {
+  expect(() => countryCell.parse(cell)).toThrow("two-letter ISO 3166 code");
 });

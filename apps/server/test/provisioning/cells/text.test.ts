@@ -42,6 +42,17 @@ test("accepts a code that merely contains an E", () => {
   expect(createCodeCell().parse("2E105")).toBe("2E105");
 });
 
+test("removes the apostrophe that marks a code as text", () => {
+  expect(createCodeCell().parse("'000123")).toBe("000123");
+});
+
+test.each([
+  ["a decimal number", 100.1],
+  ["a date", new Date("2027-01-02")],
+])("refuses a code that a workbook stores as %s", (kind, cell) => {
+  expect(() => createCodeCell().parse(cell)).toThrow(`is ${kind}`);
+});
+
 test.each(["yes", "Y", "TRUE", 1, "Active"])("reads %j as true", (cell) => {
   expect(booleanCell.parse(cell)).toBe(true);
 });

@@ -34,3 +34,11 @@ test("refuses a ZIP code that lost its leading zero", async () => {
 
   await expect(result).rejects.toThrow('column postal_code: "5401" is too short');
 });
+
+test("refuses a stored postal code without its zero in a file without a country", async () => {
+  await importRows(database, "accounts", [{ postal_code: "05401" }]);
+
+  const result = importRows(database, "accounts", [{ postal_code: "5401" }]);
+
+  await expect(result).rejects.toThrow('"5401" looks like the existing "05401"');
+});

@@ -77,6 +77,24 @@ describe("barcodes", () => {
     await expect(result).rejects.toThrow('column barcode: "A" already identifies item "A"');
   });
 
+  test.each<[Record<string, string>, Record<string, string>]>([
+    [{ item_number: "12345678" }, { item_number: "A", barcode: "12345678" }],
+    [{ item_number: "A", barcode: "12345678" }, { item_number: "12345678" }],
+  ])("after %j refuses %j", async (storedRow, row) => {
+    await importCatalog([storedRow]);
+
+    await expect(importCatalog([row])).rejects.toThrow("already identifies item");
+  });
+
+  test("accepts two item numbers that are the same GTIN", async () => {
+    const summary = await importCatalog([
+      { item_number: "12345678" },
+      { item_number: "012345678" },
+    ]);
+
+    expect(summary.createdCount).toBe(2);
+  });
+
   test("accepts an item's own number as its barcode", async () => {
     const summary = await importCatalog([{ item_number: "A", barcode: "A" }]);
 
@@ -101,13 +119,47 @@ describe("barcodes", () => {
   });
 });
 
-describe("leading zeros", () => {
-  test("refuses a stored item number without its zeros", async () => {
-    await importCatalog([{ item_number: "000123" }]);
+describe("a new unit of measure", () => {
+  test("is refused for a linked item", async () => {
+    await setUpCloset(database);
 
-    const result = importCatalog([{ item_number: "123" }]);
+    const result = importCatalog([{ item_number: "GLOVES", unit_of_measure: "EA" }]);
 
-    await expect(result).rejects.toThrow('"123" looks like the existing "000123"');
+    await expect(result).rejects.toThrow(/"EA" cannot replace BX.* Use a new item number/);
+  });
+
+  test("is refused for an unlinked item that has been counted", async () => {
+    const { submitCount } = await setUpCloset(database);
+    await importCatalog([{ item_number: "TAPE", unit_of_measure: "EA" }]);
+    await submitCount({ TAPE: 500 });
+
+    const result = importCatalog([{ item_number: "TAPE", unit_of_measure: "BX" }]);
+
+    await expect(result).rejects.toThrow('"BX" cannot replace EA');
+  });
+
+  test("is accepted for an item that is neither linked nor counted", async () => {
+    await importCatalog([{ unit_of_measure: "EA" }]);
+
+    const summary = await importCatalog([{ unit_of_measure: "BX" }]);
+
+    expect(summary.updatedCount).toBe(1);
+  });
+});
+
+describe("numeric item numbers", () => {
+  test.each([
+    ["123", "000123"],
+    ["0123", "000123"],
+    ["1001.0", "1001"],
+    ["1,001", "1001"],
+    ["100.1", "100.10"],
+  ])("refuses %j when %j is stored", async (itemNumber, storedItemNumber) => {
+    await importCatalog([{ item_number: storedItemNumber }]);
+
+    const result = importCatalog([{ item_number: itemNumber }]);
+
+    await expect(result).rejects.toThrow(`looks like the existing "${storedItemNumber}"`);
   });
 
   test("creates the shorter item number when the file lists both", async () => {
@@ -144,6 +196,14 @@ describe("versions", () => {
     const { itemsVersion } = await getCloset(database, closet.accountId, closet.id);
     expect(itemsVersion).toBe(closet.itemsVersion + 1);
   });
+});
+
+test("imports an export whose only price has three decimal places", async () => {
+  await importCatalog([{ unit_price: "1.1250" }]);
+
+  const summary = await importCatalog(await exportRows(database, "catalog"));
+
+  expect(summary.unchangedCount).toBe(1);
 });
 
 test("imports and exports every row of a file that spans several batches", async () => {

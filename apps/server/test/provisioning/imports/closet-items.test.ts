@@ -80,7 +80,7 @@ describe("a stored item", () => {
   test("keeps its par and max", async () => {
     const summary = await importItems([{ item_number: "A", par: 1, max: 2 }]);
 
-    expect(summary.keptRowCount).toBe(1);
+    expect(summary.unappliedRowCount).toBe(1);
     expect(await exportRows(database, "closet-items")).toMatchObject([{ par: "10", max: "30" }]);
   });
 
@@ -143,4 +143,10 @@ test("refuses the row that would be a closet's 2,001st item", async () => {
   await expect(importItems(rows)).rejects.toThrow(
     'Row 2001, column closet_name: "Lab" would exceed the limit of 2,000 items',
   );
+});
+
+test("reports the unknown item of a row whose max is below par", async () => {
+  const result = importItems([{ item_number: "Z", par: 5, max: 2 }]);
+
+  await expect(result).rejects.toThrow('"Z" is not in the catalog');
 });

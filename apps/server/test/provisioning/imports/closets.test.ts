@@ -55,7 +55,7 @@ describe("an existing closet", () => {
   test("keeps its due date and QR code", async () => {
     const summary = await importRows(database, "closets", [changedCells]);
 
-    expect(summary.keptRowCount).toBe(1);
+    expect(summary.unappliedRowCount).toBe(1);
     expect(await exportRows(database, "closets")).toMatchObject([storedCells]);
   });
 
@@ -78,4 +78,12 @@ describe("an existing closet", () => {
 
     await expect(result).rejects.toThrow('is already the QR code of closet "Lab"');
   });
+});
+
+test("refuses to overwrite a QR code with one that lost its leading zeros", async () => {
+  await importRows(database, "closets", [{ qr_code: "000777" }]);
+
+  const result = importRows(database, "closets", [{ qr_code: "777" }], { overwrite: true });
+
+  await expect(result).rejects.toThrow('"777" looks like the existing "000777"');
 });

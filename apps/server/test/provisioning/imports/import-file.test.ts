@@ -34,7 +34,7 @@ test.each(KINDS_IN_IMPORT_ORDER)("importing the %s example twice changes nothing
 
   const summary = await importFile(database, kind, getExamplePath(kind));
 
-  expect(summary).toMatchObject({ createdCount: 0, updatedCount: 0, keptRowCount: 0 });
+  expect(summary).toMatchObject({ createdCount: 0, updatedCount: 0, unappliedRowCount: 0 });
 });
 
 test("a dry run counts the changes without writing them", async () => {
@@ -69,6 +69,21 @@ test("reports invalid cells and unknown references together, by row", async () =
       "Found 3 errors. Nothing was imported.",
     ].join("\n"),
   );
+});
+
+test("reports the unknown account of a row that has an invalid cell", async () => {
+  const result = importRows(database, "users", [{ erp_customer_code: "C9", role: "owner" }]);
+
+  await expect(result).rejects.toThrow('"C9" is an unknown account');
+});
+
+test("reports the repeated key of a row that has an invalid cell", async () => {
+  const result = importRows(database, "catalog", [
+    { item_number: "A", pack_size: 0 },
+    { item_number: "A", pack_size: 1 },
+  ]);
+
+  await expect(result).rejects.toThrow('"A" is a duplicate of row 2');
 });
 
 test("stops after 200 errors", async () => {
@@ -119,6 +134,23 @@ test("reads an ambiguous number with the decimal separator of the file's other n
   );
 
   expect(await exportRows(database, "catalog")).toMatchObject([{ pack_size: "1000" }]);
+});
+
+test("refuses an ambiguous number that no other number settles", async () => {
+  const result = importRows(database, "catalog", [{ pack_size: "1.000" }]);
+
+  await expect(result).rejects.toThrow('"1.000" is ambiguous: 1 or 1000');
+});
+
+test("reads the cells that a short row omits as blank", async () => {
+  await importRows(database, "catalog", [{ item_number: "A", unit_price: "8.75" }]);
+
+  await importCatalogLines(
+    "item_number,description,unit_of_measure,pack_size,unit_price",
+    "A,Tape,BX,1",
+  );
+
+  expect(await exportRows(database, "catalog")).toMatchObject([{ unit_price: "" }]);
 });
 
 test("lets only one of two concurrent imports assign a barcode", async () => {

@@ -72,10 +72,10 @@ describe("door labels", () => {
     ]);
   });
 
-  test("report the characters that the fonts lack", async () => {
+  test("are refused with the characters that the fonts lack", async () => {
     const document = await createDoorLabelsFor([{ name: "药房 2" }]);
 
-    expect([...document.missingCharacters]).toEqual(["药", "房"]);
+    await expect(document.renderPdf()).rejects.toThrow("characters: 药 房. Pass --font");
   });
 
   test("are refused for an account without an active closet", async () => {

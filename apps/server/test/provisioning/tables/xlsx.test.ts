@@ -27,14 +27,16 @@ async function readFirstCell(workbook: Uint8Array, options?: TableOptions) {
 test.each([
   ["text with leading zeros", "000123", "000123"],
   ["a number that its format pads with zeros", { value: 123, format: "000000" }, "000123"],
+  ["a number that its format hyphenates", { value: 789, format: "000\\-0000" }, "000-0789"],
+  ["a number that its format groups", { value: 1000, format: "#,##0" }, 1000],
   ["a number that its format rounds", { value: 0.1875, format: "0.00" }, 0.1875],
   ["a 14-digit number", 10061414101230, 10061414101230],
   ["a number with binary rounding noise", 0.1 + 0.2, 0.3],
   ["a number with more digits than Excel keeps", 1.23456789012345e17, "1.23456789012345e+17"],
-  ["a date", { value: new Date("2027-03-04"), format: "dd/mm/yyyy" }, "2027-03-04"],
+  ["a date", { value: new Date("2027-03-04"), format: "dd/mm/yyyy" }, new Date("2027-03-04")],
   ["a boolean", false, "false"],
 ])("reads %s", async (_name, cell, expected) => {
-  expect(await readFirstCell(await buildWorkbook(cell))).toBe(expected);
+  expect(await readFirstCell(await buildWorkbook(cell))).toEqual(expected);
 });
 
 test.each([
