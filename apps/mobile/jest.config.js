@@ -65,6 +65,9 @@ function createScreenProject(platform) {
 module.exports = {
   // With a cold cache, a file's first test also transforms the screens that it opens.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a 2-core machine.
   maxWorkers: "100%",
+  // A worker that has run the screen tests has a large heap, and can take over 500 ms to exit.
+  workerGracefulExitTimeout: 5_000,
   projects: [unitProject, createScreenProject("ios"), createScreenProject("android")],
 };

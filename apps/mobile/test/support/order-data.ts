@@ -2,8 +2,8 @@ import type { CatalogItem, ClosetItem } from "@/api/generated/model";
 
 import { ADMIN } from "../fakes/server/fake-database";
 import { buildCloset, buildClosetItem } from "./builders";
-import type { AppOptions } from "./render-app";
-import { GAUZE, GLOVES } from "./screen-data";
+import { type AppOptions, type Phone, startApp } from "./render-app";
+import { CLOSET_URL, GAUZE, GLOVES } from "./screen-data";
 
 const LAST_COUNTED_AT = "2027-01-10T15:00:00.000Z";
 
@@ -31,3 +31,9 @@ export const COUNTED_CLOSET_OPTIONS: AppOptions = {
   ],
   closetItems: [buildCountedItem(GLOVES, 4), buildCountedItem(GAUZE, 20)],
 };
+
+export const ORDER_REVIEW_URL = `${CLOSET_URL}/new-order`;
+
+export function openOrderReview(options?: AppOptions): Promise<Phone> {
+  return startApp({ ...COUNTED_CLOSET_OPTIONS, url: ORDER_REVIEW_URL, ...options });
+}

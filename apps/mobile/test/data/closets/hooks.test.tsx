@@ -51,13 +51,13 @@ describe("reading", () => {
       closets: useClosets().data,
       actions: useCountActions(),
     }));
-    const { startDraft, setQuantity, submit } = result.current.actions;
+    const { startDraft, setQuantity, submitDraft } = result.current.actions;
     phone.server.delayReplies("listClosets");
 
     await actAndFlush(() => {
       const { id } = startDraft(CLOSET, false);
       setQuantity(id, GLOVES, 4);
-      return submit(id, CLOSET_ITEMS);
+      return submitDraft(id, CLOSET_ITEMS);
     });
 
     expect(result.current.closets).toMatchObject([{ nextDueDate: "2027-01-26" }]);

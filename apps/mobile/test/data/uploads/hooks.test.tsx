@@ -19,13 +19,13 @@ test.each<[UploadStatus, string, (phone: FakeServices) => void]>([
     status: useUploadStatus(),
     actions: useCountActions(),
   }));
-  const { startDraft, setQuantity, submit } = result.current.actions;
+  const { startDraft, setQuantity, submitDraft } = result.current.actions;
   await actAndFlush(() => arrangePhone(phone));
 
   await actAndFlush(() => {
     const { id } = startDraft(CLOSET, false);
     setQuantity(id, GLOVES, 4);
-    return submit(id, CLOSET_ITEMS);
+    return submitDraft(id, CLOSET_ITEMS);
   });
 
   expect(result.current.status).toBe(expectedStatus);

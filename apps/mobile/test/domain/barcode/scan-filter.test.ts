@@ -1,5 +1,5 @@
 import type { Scan } from "@/domain/barcode/barcode-format";
-import { createScanFilter } from "@/domain/barcode/scan-filter";
+import { createScanFilter, selectProductScan } from "@/domain/barcode/scan-filter";
 
 const gloves: Scan = { text: "GLV-2041", format: "code-128" };
 const gauze: Scan = { text: "WND-1180", format: "code-128" };
@@ -55,4 +55,22 @@ test("two codes that alternate between frames do not repeat", () => {
   filterNewScans([gauze], 30);
 
   expect(filterNewScans([gloves], 60)).toEqual([]);
+});
+
+describe("selectProductScan", () => {
+  const lotScan = { text: "]C11728013110LOT7", format: "code-128" } as const;
+  const itemNumberScan = { text: "GLV-2041", format: "code-128" } as const;
+  const gtinScan = { text: "050000463916", format: "upc-a" } as const;
+
+  test("prefers a code that holds a product key", () => {
+    expect(selectProductScan([lotScan, itemNumberScan, gtinScan])).toBe(gtinScan);
+  });
+
+  test("prefers any other code to a lot code", () => {
+    expect(selectProductScan([lotScan, itemNumberScan])).toBe(itemNumberScan);
+  });
+
+  test("returns a lot code that is alone in view", () => {
+    expect(selectProductScan([lotScan])).toBe(lotScan);
+  });
 });

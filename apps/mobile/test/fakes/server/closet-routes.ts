@@ -31,14 +31,15 @@ export function createClosetRoutes(database: FakeDatabase, user: User) {
   }
 
   return {
-    async listClosets() {
+    async listClosets(cachedList) {
       const items = closets
         .map((closet) => {
           const list = getItemList(closet.id);
           return { ...closet, itemCount: list.items.length, itemsVersion: list.itemsVersion };
         })
         .sort((first, second) => first.nextDueDate.localeCompare(second.nextDueDate));
-      return { items, version: String(getContentVersion(items)) };
+      const version = String(getContentVersion(items));
+      return cachedList?.version === version ? cachedList : { items, version };
     },
     listClosetItems: async (closetId) => getItemList(closetId),
     async listClosetItemBatch(closetIds) {

@@ -41,7 +41,7 @@ test("links an item found by text, with its par and max", async () => {
   await pressButton("Link to closet");
   await pressButton("Back");
 
-  expect(getButton(/^Tape · Par 2 · Max 8/)).toBeOnTheScreen();
+  expect(getButton(/^Tape .* Par 2 · Max 8/)).toBeOnTheScreen();
 });
 
 test("asks for the par and max of an item found by barcode", async () => {

@@ -158,7 +158,9 @@ describe("Closet Detail", () => {
 
     await startApp({ url: CLOSET_URL, closetItems: [item] });
 
-    expect(getGroup("Gloves · Par 10 · Max 30 · 10 on hand · Low")).toBeOnTheScreen();
+    expect(
+      getGroup("Gloves · GLV-2041 · Box · Par 10 · Max 30 · Low · 10 on hand"),
+    ).toBeOnTheScreen();
   });
 
   test("offers an admin the par/max, link and order actions", async () => {

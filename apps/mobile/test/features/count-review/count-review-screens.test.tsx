@@ -59,7 +59,7 @@ describe("Review count", () => {
     await startCount();
     await reviewCount({ Gloves: 4 });
 
-    await pressButton("Count Saline");
+    await pressButton("Saline · Count");
     await typeDigits("7");
 
     expect(getQuantityField("Saline")).toHaveTextContent("7");

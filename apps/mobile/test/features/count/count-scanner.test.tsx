@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { ADMIN, COUNTER } from "../../fakes/server/fake-database";
+import { actAndFlush } from "../../support/act-and-flush";
 import { getQuantityField, startCount, submitCount, typeDigits } from "../../support/count-actions";
 import {
   type AppOptions,
@@ -179,18 +180,45 @@ describe("a code without an item", () => {
 
     expect(getHeading("Try the other barcode on the package")).toBeOnTheScreen();
   });
+});
 
-  test("is not called unknown offline while the catalog is incomplete", async () => {
-    const phone = await setUpPhone();
+describe("with an incomplete catalog", () => {
+  async function openScannerWithoutCatalog() {
+    const phone = await setUpPhone({ catalogItems: [{ ...TAPE, barcode: TAPE_BARCODE }] });
     phone.server.failRequests("getCatalogPage", SERVER_ERROR);
     await renderApp(phone, CLOSET_URL);
-    await setNetworkType(phone, "none");
     await pressButton("Start count");
     await pressButton("Scan barcode");
+    return phone;
+  }
 
-    await scanCode(phone, UNKNOWN_BARCODE, "ean-13");
+  test("a barcode is not called unknown offline", async () => {
+    const phone = await openScannerWithoutCatalog();
+    await setNetworkType(phone, "none");
+
+    await scanCode(phone, TAPE_BARCODE, "upc-a");
 
     expect(getHeading("Can't check this barcode offline")).toBeOnTheScreen();
+  });
+
+  test("a barcode is not called unknown when the server's lookup fails", async () => {
+    const phone = await openScannerWithoutCatalog();
+    phone.server.failRequests("findCatalogItem", SERVER_ERROR);
+
+    await scanCode(phone, TAPE_BARCODE, "upc-a");
+
+    expect(getHeading("Couldn't check this barcode")).toBeOnTheScreen();
+  });
+
+  test("a lot code does not replace a running lookup", async () => {
+    const phone = await openScannerWithoutCatalog();
+    const releaseReplies = phone.server.delayReplies("findCatalogItem");
+
+    await scanCode(phone, TAPE_BARCODE, "upc-a");
+    await scanCode(phone, "]C11728013110LOT7", "code-128");
+    await actAndFlush(releaseReplies);
+
+    expect(getHeading("Tape")).toBeOnTheScreen();
   });
 });
 
@@ -227,6 +255,16 @@ describe("a closet's QR code", () => {
 
     expect(getButton(/^3 West Med Room · In progress .* 1 counted/)).toBeOnTheScreen();
   });
+});
+
+test("keeps the torch on from one scan to the next", async () => {
+  const phone = await openScanner();
+  await pressButton("Turn light on");
+
+  await scanCode(phone, GLOVES_BARCODE, "upc-a");
+  await pressButton("Next");
+
+  expect(phone.scanner.getActiveViewfinder().isTorchOn).toBe(true);
 });
 
 test("Android's back button closes the scanner and stays in the count", async () => {

@@ -42,6 +42,14 @@ test("names each item's unit, and marks a discontinued item", async () => {
 });
 
 describe("a draft", () => {
+  test("is deleted when it is left with nothing entered", async () => {
+    await startCount();
+
+    await pressButton("Back");
+
+    expect(queryButton("Start count")).toBeOnTheScreen();
+  });
+
   test("resumes after a restart, although Save draft was never pressed", async () => {
     const phone = await startCount();
     await countItems({ Gloves: 4 });
@@ -51,6 +59,14 @@ describe("a draft", () => {
     await pressButton("Resume count");
 
     expect(getQuantityField("Gloves")).toHaveTextContent("4");
+  });
+
+  test("is not kept when the count is left with nothing in it", async () => {
+    await startCount();
+
+    await pressButton("Back");
+
+    expect(getButton("Start count")).toBeOnTheScreen();
   });
 
   test("shows as saved only after the write has completed", async () => {

@@ -1,11 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import {
-  AccessibilityInfo,
-  DeviceEventEmitter,
-  FlatList,
-  Platform,
-  useColorScheme,
-} from "react-native";
+import React from "react";
+import { AccessibilityInfo, DeviceEventEmitter, FlatList, Platform } from "react-native";
 
 import type { ClosetItem } from "@/api/generated/model";
 
@@ -59,7 +54,7 @@ test("adds one pack with the pack key", async () => {
   await startCount({ closetItems: buildClosetItems({ ...GLOVES, packSize: 6 }) });
   await countItems({ Gloves: 2 });
 
-  await pressButton("Add a pack of 6");
+  await pressButton("+6 pack");
 
   expect(getQuantityField("Gloves")).toHaveTextContent("8");
 });
@@ -84,6 +79,17 @@ test("steps a quantity no lower than 0", async () => {
   expect(getQuantityField("Gloves")).toHaveTextContent("0");
 });
 
+test("moves to the row whose stepper is pressed", async () => {
+  await startCount();
+  await countItems({ Gloves: 12 });
+
+  await pressButton("Increase Gauze");
+  await typeDigits("5");
+
+  expect(getQuantityField("Gloves")).toHaveTextContent("12");
+  expect(getQuantityField("Gauze")).toHaveTextContent("5");
+});
+
 test("plays a haptic for each key", async () => {
   const phone = await startCount();
 
@@ -102,14 +108,14 @@ test("announces the progress to a screen reader", async () => {
 });
 
 test("renders no other row for a key press", async () => {
-  // Every text and control reads the color scheme, so its reads count their renders.
+  // Every text and control reads its colors with `use`, so those calls count their renders.
   async function countRendersOfKeyPress(closetItems: ClosetItem[]) {
     await startCount({ closetItems });
     await openKeypad("Gloves");
-    jest.mocked(useColorScheme).mockClear();
+    const useSpy = jest.spyOn(React, "use").mockClear();
     await typeDigits("4");
     await screen.unmount();
-    return jest.mocked(useColorScheme).mock.calls.length;
+    return useSpy.mock.calls.length;
   }
 
   const oneRowRenderCount = await countRendersOfKeyPress(buildClosetItems(GLOVES));
@@ -129,7 +135,7 @@ if (Platform.OS === "android") {
     expect(getButton("Save draft")).toBeOnTheScreen();
 
     await pressBackButton();
-    expect(getButton("Resume count")).toBeOnTheScreen();
+    expect(getButton("Start count")).toBeOnTheScreen();
   });
 }
 

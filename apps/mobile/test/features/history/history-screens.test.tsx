@@ -29,7 +29,8 @@ test("lists a count with its time, author, lines and QR scan", async () => {
 });
 
 test("marks a count that began with a QR scan", async () => {
-  const phone = await startApp({ url: "/scan" });
+  const phone = await startApp();
+  await pressButton("Scan");
   await scanCode(phone, CLOSET.qrCode, "qr-code");
   await pressButton("Start count");
 

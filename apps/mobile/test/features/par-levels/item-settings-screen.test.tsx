@@ -28,7 +28,7 @@ describe("par and max", () => {
     await fillParLevels({ par: 12, max: 36 });
     await pressButton("Save");
 
-    expect(getButton(/^Gloves · Par 12 · Max 36/)).toBeOnTheScreen();
+    expect(getButton(/^Gloves .* Par 12 · Max 36/)).toBeOnTheScreen();
   });
 
   test("cannot be empty", async () => {

@@ -98,11 +98,13 @@ describe("camera access", () => {
     expect(getHeading(CLOSET.name)).toBeOnTheScreen();
   });
 
-  test("shows as unavailable after a camera error", async () => {
+  test("shows as unavailable after a camera error, until it is tried again", async () => {
     const phone = await openScanner();
 
     await actAndFlush(phone.scanner.getActiveViewfinder().onError);
-
     expect(getHeading("No camera available")).toBeOnTheScreen();
+
+    await pressButton("Try the camera again");
+    expect(phone.scanner.isActive()).toBe(true);
   });
 });

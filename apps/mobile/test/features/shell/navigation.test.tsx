@@ -25,6 +25,12 @@ test("says so when a link names a count that is not on this phone", async () => 
   expect(getHeading("Count not found")).toBeOnTheScreen();
 });
 
+test("opens the scanner from a link", async () => {
+  await startApp({ url: "/scan" });
+
+  expect(getHeading("Scan closet")).toBeOnTheScreen();
+});
+
 test("shows a counter no Orders tab", async () => {
   await startApp({ user: COUNTER });
 

@@ -49,7 +49,7 @@ describe("a pending count", () => {
 
     await submitAndOpenSync();
 
-    expect(getButton(/^3 West Med Room · Uploading/)).toBeOnTheScreen();
+    expect(getButton(/^3 West Med Room .* Uploading$/)).toBeOnTheScreen();
     expect(queryButton(/^Delete/)).toBeNull();
   });
 
@@ -61,7 +61,7 @@ describe("a pending count", () => {
     phone.server.clearFaults();
     await pressButton("Retry 3 West Med Room");
 
-    expect(getButton(/^3 West Med Room · Submitted/)).toBeOnTheScreen();
+    expect(getButton(/^3 West Med Room .* Submitted$/)).toBeOnTheScreen();
   });
 
   test("marks its closet as Pending upload", async () => {
@@ -99,7 +99,7 @@ describe("a failed count", () => {
 
     await pressButton("Retry 3 West Med Room");
 
-    expect(getButton(/^3 West Med Room · Submitted/)).toBeOnTheScreen();
+    expect(getButton(/^3 West Med Room .* Submitted$/)).toBeOnTheScreen();
     expect(screen.queryByText("Closet not on your account")).toBeNull();
   });
 
