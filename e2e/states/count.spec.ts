@@ -47,7 +47,7 @@ test("a complete count with nothing to reorder", async ({ phone, captureState })
   await captureState("review-nothing-counted", "Count at least one item");
 
   await phone.tapButton("Back");
-  await countInSequence(phone, [110, 110, 110, 110, 110]);
+  await countInSequence(phone, [45, 40, 90, 20, 20]);
   await captureState("count-all-counted", "5 of 5 counted");
 
   await phone.setNetworkType("none");

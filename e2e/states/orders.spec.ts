@@ -4,15 +4,15 @@ import type { Phone } from "../support/phone";
 import { test } from "../support/state-fixtures";
 import { countCloset, scanCloset, signIn } from "../support/steps";
 
-/** The start of each demo order's row label, newest first. */
+/** The label of a demo order in each status, newest first. */
 const ORDER_ROWS = {
-  "pending-approval": "OR Core · Pending approval",
-  sent: "Room Storage · Sent",
-  "awaiting-confirmation": "Wound Care Clinic · Awaiting confirmation",
-  "rejected-line": "Radiology Supply · Approved",
-  rejected: "Janitorial B1 · Rejected",
-  approved: "Lab Draw Station · Approved",
-  failed: "Lab Draw Station · Failed",
+  "pending-approval": /OR Core .* Pending approval/,
+  sent: /Room Storage .* Sent/,
+  "awaiting-confirmation": /Wound Care Clinic .* Awaiting confirmation/,
+  "rejected-line": /Radiology Supply .* Approved/,
+  rejected: /Janitorial B1 .* Rejected/,
+  approved: /Lab Draw Station .* Approved/,
+  failed: /Lab Draw Station .* Failed/,
 };
 
 async function openOrderReview(phone: Phone, qrCode: string) {

@@ -1,38 +1,40 @@
-import { expect, type Locator } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import { waitForIdleScreen } from "./idle-screen";
 import type { Phone } from "./phone";
 
-async function getBounds(element: Locator) {
-  await expect(element).toBeVisible();
-  return element.evaluate((node) => {
-    const { x, y, width, height } = node.getBoundingClientRect();
-    return { centerX: x + width / 2, centerY: y + height / 2 };
-  });
-}
+const HANDLE_CENTER_X = 24;
 
-function getHandles(phone: Phone): Locator {
-  return phone.getButton(/^Move /);
-}
-
-/** Returns the descriptions of the rendered draggable rows, from the top. */
-export async function listRowDescriptions(phone: Phone): Promise<string[]> {
-  await expect(getHandles(phone).first()).toBeVisible();
-  return getHandles(phone).evaluateAll((handles) =>
-    handles.map((handle) => String(handle.ariaLabel).replace("Move ", "")),
+/** Returns each rendered row's item number and vertical position, in the order on screen. */
+async function listRows(phone: Phone) {
+  const itemNumbers = phone.restrictToActiveScreen(phone.page.getByText(/^[A-Z]{3}-\d{4}$/));
+  await expect(phone.getRow("Move ")).toBeVisible();
+  await waitForIdleScreen(phone.page);
+  const rows = await itemNumbers.evaluateAll((nodes) =>
+    nodes.map((node) => ({ itemNumber: node.textContent, y: node.getBoundingClientRect().y })),
   );
+  return rows.toSorted((first, second) => first.y - second.y);
+}
+
+export async function listItemNumbers(phone: Phone): Promise<string[]> {
+  return (await listRows(phone)).map((row) => row.itemNumber);
 }
 
 /** Presses the handle of the row at `fromIndex` and holds it over the row at `toIndex`. */
 export async function startDrag(phone: Phone, fromIndex: number, toIndex: number) {
   const { mouse } = phone.page;
-  const from = await getBounds(getHandles(phone).nth(fromIndex));
-  const to = await getBounds(getHandles(phone).nth(toIndex));
+  const rows = await listRows(phone);
+  const [from, to] = [rows[fromIndex], rows[toIndex]];
+  if (!from || !to) {
+    throw new RangeError(
+      `fromIndex ${fromIndex} and toIndex ${toIndex} must be below ${rows.length}`,
+    );
+  }
 
-  await mouse.move(from.centerX, from.centerY);
+  await mouse.move(HANDLE_CENTER_X, from.y);
   await mouse.down();
   await waitForIdleScreen(phone.page);
-  await mouse.move(to.centerX, to.centerY, { steps: 20 });
+  await mouse.move(HANDLE_CENTER_X, to.y, { steps: 20 });
   await waitForIdleScreen(phone.page);
 }
 

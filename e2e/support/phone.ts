@@ -4,6 +4,7 @@ import type { BarcodeFormat } from "@/domain/barcode/barcode-format";
 import type { NetworkType } from "@/services/network";
 
 import { ConsoleMonitor } from "./console-monitor";
+import { waitForIdleScreen } from "./idle-screen";
 
 /** One installation of the app: its touch screen, camera and network. */
 export class Phone {
@@ -26,7 +27,7 @@ export class Phone {
   }
 
   /** Returns the first pressable row whose accessible name contains `text`. */
-  getRow(text: string): Locator {
+  getRow(text: string | RegExp): Locator {
     return this.restrictToActiveScreen(this.page.getByRole("button", { name: text })).first();
   }
 
@@ -49,10 +50,12 @@ export class Phone {
   /** Scrolls until a virtualized list renders `target`, then brings it into view. */
   async scrollTo(target: Locator): Promise<void> {
     await this.page.mouse.move(180, 320);
-    await expect(async () => {
-      if ((await target.count()) === 0) await this.page.mouse.wheel(0, 300);
-      await target.scrollIntoViewIfNeeded({ timeout: 250 });
-    }).toPass({ intervals: [0], timeout: 30_000 });
+    await waitForIdleScreen(this.page);
+    while ((await target.count()) === 0) {
+      await this.page.mouse.wheel(0, 300);
+      await waitForIdleScreen(this.page);
+    }
+    await target.scrollIntoViewIfNeeded();
   }
 
   /** Shows a code to the open scanner. */
@@ -71,7 +74,7 @@ export class Phone {
   }
 
   /** The other tabs and the screens lower in the stack stay mounted. */
-  private restrictToActiveScreen(locator: Locator): Locator {
+  restrictToActiveScreen(locator: Locator): Locator {
     return locator.locator(":scope:not([inert] *)").filter({ visible: true });
   }
 }

@@ -45,7 +45,7 @@ export function getCountedLineCount(lines: readonly Pick<CountLine, "quantity">[
 /** Returns `closetItems` in their given sequence, then the lines that have no closet item. */
 export function getCountRows(
   closetItems: readonly ClosetItem[],
-  session: Pick<CountSession, "lines">,
+  session: { lines: readonly Pick<CountLine, "catalogItem" | "addedByScan">[] },
 ): CountRow[] {
   const linkedItemIds = new Set(closetItems.map((item) => item.catalogItemId));
   const addedItemIds = new Set(

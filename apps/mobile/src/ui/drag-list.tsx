@@ -27,7 +27,9 @@ export function DragList<Item>(props: DragListProps<Item>) {
       cellAnimations={DRAGGED_CELL_STYLE}
       shouldUpdateActiveItem
       keyboardShouldPersistTaps="handled"
-      windowSize={5}
+      // A jump mounts and unmounts few rows, and no batch is long enough to delay a key press.
+      windowSize={3}
+      maxToRenderPerBatch={3}
       {...props}
     />
   );

@@ -96,6 +96,12 @@ export function createCountActions({
     return counts.removeSession(sessionId, "draft");
   }
 
+  function deleteDraftIfEmpty(sessionId: string): void {
+    const session = findSession(counts.store.getState(), sessionId);
+    // A failure loses nothing: the empty draft stays listed and can be deleted from there.
+    if (session?.lines.length === 0) deleteDraft(sessionId).catch(() => {});
+  }
+
   return {
     startDraft,
     setQuantity,
@@ -105,5 +111,6 @@ export function createCountActions({
     retryUpload,
     reopenAsDraft,
     deleteDraft,
+    deleteDraftIfEmpty,
   };
 }

@@ -23,6 +23,14 @@ export function useCountSelector<Selection>(
   return useCountState(useShallow((state) => select(state.sessions)));
 }
 
+/** Like `useCountSelector`, for one session. `session` is `null` once it has been removed. */
+export function useSessionSelector<Selection>(
+  sessionId: string,
+  select: (session: CountSession | null) => Selection,
+): Selection {
+  return useCountState(useShallow((state) => select(findSession(state, sessionId))));
+}
+
 /** Re-renders on every edit of the session. */
 export function useCountSession(sessionId: string): CountSession | null {
   return useCountState((state) => findSession(state, sessionId));

@@ -2,7 +2,7 @@ import { createContext, use } from "react";
 import { useStore } from "zustand";
 
 import type { ClosetItem } from "@/api/generated/model";
-import { useCountSelector } from "@/data/counts/hooks";
+import { useSessionSelector } from "@/data/counts/hooks";
 import type { CountLine } from "@/domain/count-session";
 
 import type { CountViewState, CountViewStore } from "./count-view-store";
@@ -30,7 +30,5 @@ export function useCountView<Selection>(select: (state: CountViewState) => Selec
 /** Re-renders only when the result of `select` changes, by shallow comparison. */
 export function useCountLines<Selection>(select: (lines: CountLine[]) => Selection): Selection {
   const { sessionId } = useCountContext();
-  return useCountSelector((sessions) =>
-    select(sessions.find(({ id }) => id === sessionId)?.lines ?? []),
-  );
+  return useSessionSelector(sessionId, (session) => select(session?.lines ?? []));
 }

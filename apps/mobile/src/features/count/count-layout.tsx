@@ -1,9 +1,9 @@
 import { Stack, useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { hasErrorStatus } from "@/api/errors";
 import { useClosetItems } from "@/data/closets/hooks";
-import { useCountSelector } from "@/data/counts/hooks";
+import { useCountActions, useSessionSelector } from "@/data/counts/hooks";
 import { QueryFallback } from "@/features/common/query-fallback";
 import { StatusScreen } from "@/features/common/status-screen";
 import { EmptyState } from "@/ui/empty-state";
@@ -25,6 +25,10 @@ function CountStack({ sessionId, closetId, closetName, isDraft }: CountStackProp
   const itemsQuery = useClosetItems(closetId);
   // The draft of a closet that was removed can still be submitted with the lines it has.
   const closetItems = itemsQuery.data ?? (hasErrorStatus(itemsQuery.error, 404) ? [] : null);
+
+  // A count that was only opened must not leave its closet "In progress".
+  const { deleteDraftIfEmpty } = useCountActions();
+  useEffect(() => () => deleteDraftIfEmpty(sessionId), [deleteDraftIfEmpty, sessionId]);
 
   if (!closetItems) {
     return (
@@ -51,8 +55,7 @@ function CountStack({ sessionId, closetId, closetName, isDraft }: CountStackProp
 /** A draft shows the count and its review. Submitting it replaces both with the result. */
 export function CountLayout() {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
-  const count = useCountSelector((sessions) => {
-    const session = sessions.find(({ id }) => id === sessionId);
+  const count = useSessionSelector(sessionId, (session) => {
     if (!session) return null;
     const { closetId, closetName, status } = session;
     return { closetId, closetName, isDraft: status === "draft" };

@@ -8,9 +8,9 @@ import { EmptyState } from "@/ui/empty-state";
 
 import { useCountContext, useCountView } from "./count-context";
 import { CountItemRow } from "./count-item-row";
+import { useListScroll } from "./use-list-scroll";
 import { useMoveItem } from "./use-move-item";
 import { useRowLayouts } from "./use-row-layouts";
-import { useScrollToActiveRow } from "./use-scroll-to-active-row";
 
 function NoRows({ hasItems }: { hasItems: boolean }) {
   const query = useCountView((state) => state.query);
@@ -50,8 +50,8 @@ interface CountListProps {
 export function CountList({ visibleRows, totalRowCount }: CountListProps) {
   const { view } = useCountContext();
   const layouts = useRowLayouts(visibleRows);
-  const { listRef, scrollToActiveRow } = useScrollToActiveRow(visibleRows);
-  const moveItem = useMoveItem();
+  const { listRef, scrollToActiveRow } = useListScroll(visibleRows);
+  const { moveItem, refusedMoveCount } = useMoveItem();
   // A position among filtered rows says nothing about the position on the shelf.
   const canReorder = visibleRows.length === totalRowCount;
   const getLayout = (index: number) => layouts[index] ?? { index, offset: 0, length: 0 };
@@ -60,6 +60,7 @@ export function CountList({ visibleRows, totalRowCount }: CountListProps) {
     <DragList
       ref={listRef}
       data={visibleRows}
+      extraData={refusedMoveCount}
       keyExtractor={(row) => row.catalogItem.id}
       getItemLayout={(_, index) => getLayout(index)}
       renderItem={({ item, index }) => (

@@ -3,9 +3,22 @@ import { spacing, textSizes, touchTargets } from "@/theme/tokens";
 
 import { describeLevels, describeRow } from "./count-row-text";
 
-// Upper estimates of Inter's mean character widths, as fractions of the font size.
-const WIDE_CHARACTER_WIDTH = 0.68;
-const NARROW_CHARACTER_WIDTH = 0.53;
+// Inter's approximate character widths, as fractions of the font size.
+const CHARACTER_CLASSES = [
+  { width: 0.25, characters: "ijl" },
+  { width: 0.33, characters: "tI.,:;'·" },
+  { width: 0.41, characters: "fr1/()" },
+  { width: 0.56, characters: "aksvxyz-" },
+  { width: 0.6, characters: "cehnou" },
+  { width: 0.63, characters: "bdgpq023456789" },
+  { width: 0.9, characters: "mwMW%" },
+];
+const CHARACTER_WIDTHS = new Map(
+  CHARACTER_CLASSES.flatMap(({ width, characters }) =>
+    Array.from(characters, (character) => [character, width] as const),
+  ),
+);
+const DEFAULT_CHARACTER_WIDTH = 0.7;
 const SPACE_WIDTH = 0.28;
 
 export interface RowMetrics {
@@ -22,8 +35,9 @@ export interface RowLayout {
 }
 
 function estimateWordWidth(word: string): number {
-  const isLowerCase = word !== word.toUpperCase();
-  return word.length * (isLowerCase ? NARROW_CHARACTER_WIDTH : WIDE_CHARACTER_WIDTH);
+  let width = 0;
+  for (const character of word) width += CHARACTER_WIDTHS.get(character) ?? DEFAULT_CHARACTER_WIDTH;
+  return width;
 }
 
 /** Wraps `text` at its spaces. `lineWidth` is a multiple of the font size. */

@@ -15,10 +15,10 @@ import { useServices } from "@/services/services";
 import { showToast } from "@/ui/toast";
 
 import { useCountContext, useCountView } from "./count-context";
-import { SwitchClosetPanel, UnlistedItemPanel } from "./scan-decision-panels";
+import { SwitchClosetPanel, UnlistedItemPanel } from "./scan-confirmation-panels";
 
 /** A scan that waits for the user's answer. The camera's further scans are ignored meanwhile. */
-type Decision =
+type ScanConfirmation =
   | { kind: "addItem"; item: CatalogItem; scanText: string }
   | { kind: "switchCloset"; closet: Closet };
 
@@ -34,9 +34,9 @@ export function CountScanner({ rows, closets, onAddItem }: CountScannerProps) {
   const { startDraft } = useCountActions();
   const previousScanText = useCountView((state) => state.activeScanText);
   const isTorchOn = useCountView((state) => state.isTorchOn);
-  const [decision, setDecision] = useState<Decision | null>(null);
+  const [confirmation, setConfirmation] = useState<ScanConfirmation | null>(null);
   const { lookupStatus, startLookup, resetLookup } = useScanLookup((item, scanText) =>
-    setDecision({ kind: "addItem", item, scanText }),
+    setConfirmation({ kind: "addItem", item, scanText }),
   );
   const openCatalog = () => view.openOverlay("catalog");
 
@@ -48,14 +48,14 @@ export function CountScanner({ rows, closets, onAddItem }: CountScannerProps) {
       view.closeOverlay();
       showToast({ icon: "checkCircle", message: "Closet validated" });
     } else {
-      setDecision({ kind: "switchCloset", closet });
+      setConfirmation({ kind: "switchCloset", closet });
     }
   }
 
   function handleScan(scan: Scan) {
     const isTyped = scan.format === "unknown";
-    if (decision && !isTyped) return;
-    setDecision(null);
+    if (confirmation && !isTyped) return;
+    setConfirmation(null);
 
     const listedItems = rows.map((row) => row.catalogItem);
     const item = findItemByScan(listedItems, scan.text, scan.format);
@@ -74,22 +74,22 @@ export function CountScanner({ rows, closets, onAddItem }: CountScannerProps) {
   }
 
   function renderResultPanel() {
-    switch (decision?.kind) {
+    switch (confirmation?.kind) {
       case "addItem":
         return (
           <UnlistedItemPanel
-            item={decision.item}
-            onConfirm={() => onAddItem(decision.item, decision.scanText)}
-            onCancel={() => setDecision(null)}
+            item={confirmation.item}
+            onConfirm={() => onAddItem(confirmation.item, confirmation.scanText)}
+            onCancel={() => setConfirmation(null)}
           />
         );
       case "switchCloset":
         return (
           <SwitchClosetPanel
             currentClosetName={closetName}
-            scannedClosetName={decision.closet.name}
-            onConfirm={() => switchCloset(decision.closet)}
-            onCancel={() => setDecision(null)}
+            scannedClosetName={confirmation.closet.name}
+            onConfirm={() => switchCloset(confirmation.closet)}
+            onCancel={() => setConfirmation(null)}
           />
         );
       case undefined:

@@ -6,6 +6,8 @@ export interface CountViewState {
   activeItemId: string | null;
   /** The scan that reached the active item. While it is set, Next reopens the scanner. */
   activeScanText: string | null;
+  /** Increases whenever the list must scroll to the active item. */
+  scrollRequestCount: number;
   /** `false` until the first digit, which replaces the previous quantity. */
   isTyping: boolean;
   /** `null` while the search field is closed. */
@@ -27,6 +29,7 @@ export function createCountViewStore() {
   const store = createStore<CountViewState>(() => ({
     activeItemId: null,
     activeScanText: null,
+    scrollRequestCount: 0,
     isTyping: false,
     query: null,
     hiddenItemIds: null,
@@ -37,12 +40,22 @@ export function createCountViewStore() {
 
   /** Opens the keypad on a visible row, or hides it for `null`. */
   function activateItem(activeItemId: string | null) {
-    store.setState({ activeItemId, activeScanText: null, isTyping: false });
+    const scrollRequestCount = store.getState().scrollRequestCount + 1;
+    store.setState({ activeItemId, activeScanText: null, scrollRequestCount, isTyping: false });
+  }
+
+  /** Moves an open keypad to `itemId` without scrolling, since the next tap may follow at once. */
+  function moveKeypad(itemId: string) {
+    const { activeItemId } = store.getState();
+    if (activeItemId !== null && activeItemId !== itemId) {
+      store.setState({ activeItemId: itemId, activeScanText: null });
+    }
   }
 
   /** Opens the keypad on an item that was reached from outside the list. */
   function jumpToItem(activeItemId: string, activeScanText: string | null = null) {
-    store.setState({ activeItemId, activeScanText, isTyping: false, query: null, overlay: null });
+    activateItem(activeItemId);
+    store.setState({ activeScanText, query: null, overlay: null });
   }
 
   /** Returns an item that became uncounted to the Uncounted filter. */
@@ -51,13 +64,14 @@ export function createCountViewStore() {
     if (hiddenItemIds.delete(itemId)) store.setState({ hiddenItemIds });
   }
 
+  /** The keypad stays open below the overlay, so that the next scan does not resize the list. */
   function openOverlay(overlay: "scanner" | "catalog") {
-    store.setState({ overlay, activeItemId: null });
+    store.setState({ overlay });
   }
 
   function closeOverlay() {
-    store.setState({ overlay: null, activeScanText: null });
+    store.setState({ overlay: null, activeItemId: null, activeScanText: null });
   }
 
-  return { ...store, activateItem, jumpToItem, unhideItem, openOverlay, closeOverlay };
+  return { ...store, activateItem, moveKeypad, jumpToItem, unhideItem, openOverlay, closeOverlay };
 }

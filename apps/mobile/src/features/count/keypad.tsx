@@ -20,7 +20,7 @@ export function Keypad({ item, onNext }: { item: CatalogItem; onNext: () => void
   const bottomPadding = useBottomPadding();
   const { view } = useCountContext();
   const wasScanned = useCountView((state) => state.activeScanText !== null);
-  const { typeDigit, eraseDigit, addAmount } = useQuantityEditor();
+  const { typeDigit, deleteLastDigit, addAmount } = useQuantityEditor();
   const handleDigit = (digit: number) => typeDigit(item, digit);
 
   return (
@@ -51,9 +51,13 @@ export function Keypad({ item, onNext }: { item: CatalogItem; onNext: () => void
       </View>
       <View style={styles.column}>
         <View style={styles.column}>
-          <FunctionKey label="Delete digit" icon="backspace" onPress={() => eraseDigit(item)} />
           <FunctionKey
-            label={`Add a pack of ${item.packSize}`}
+            label="Delete digit"
+            icon="backspace"
+            onPress={() => deleteLastDigit(item)}
+          />
+          <FunctionKey
+            label={`+${item.packSize} pack`}
             text={`+${item.packSize}`}
             caption="pack"
             onPress={() => addAmount(item, item.packSize)}

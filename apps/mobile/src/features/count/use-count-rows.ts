@@ -3,13 +3,20 @@ import { createItemMatcher } from "@/domain/text-search";
 
 import { useCountContext, useCountLines, useCountView } from "./count-context";
 
-/** Returns every row of the count. The result does not change when a listed item is edited. */
+/** Returns every row of the count. The result does not change when a quantity is edited. */
 export function useCountRows(): CountRow[] {
   const { closetItems } = useCountContext();
   const linkedItemIds = new Set(closetItems.map((item) => item.catalogItemId));
-  const unlinkedLines = useCountLines((lines) =>
-    lines.filter((line) => !linkedItemIds.has(line.catalogItem.id)),
+  const unlinkedItems = useCountLines((lines) =>
+    lines.map((line) => line.catalogItem).filter((item) => !linkedItemIds.has(item.id)),
   );
+  const scannedItemIds = useCountLines(
+    (lines) => new Set(lines.filter((line) => line.addedByScan).map((line) => line.catalogItem.id)),
+  );
+  const unlinkedLines = unlinkedItems.map((catalogItem) => ({
+    catalogItem,
+    addedByScan: scannedItemIds.has(catalogItem.id),
+  }));
   return getCountRows(closetItems, { lines: unlinkedLines });
 }
 

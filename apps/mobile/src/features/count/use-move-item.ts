@@ -1,3 +1,4 @@
+import { useReducer } from "react";
 import { reorderItems } from "react-native-reorderable-list";
 
 import { useSaveSequence } from "@/data/closets/hooks";
@@ -10,12 +11,19 @@ import { useCountContext } from "./count-context";
 export function useMoveItem() {
   const { closetId, closetItems } = useCountContext();
   const saveSequence = useSaveSequence();
+  // The list shows a drop until its next render, which a refused move would otherwise not cause.
+  const [refusedMoveCount, refuseMove] = useReducer((count: number) => count + 1, 0);
 
-  return (from: number, to: number) => {
+  function handleSaveFailure() {
+    refuseMove();
+    showStorageError();
+  }
+
+  function moveItem(from: number, to: number) {
     // Added rows follow the closet's items and have no position in its sequence.
     const targetIndex = Math.max(Math.min(to, closetItems.length - 1), 0);
     const movedItem = closetItems[from];
-    if (!movedItem || targetIndex === from) return;
+    if (!movedItem || targetIndex === from) return refuseMove();
 
     const previousIds = closetItems.map((item) => item.id);
     const undoMove = () => void saveSequence(closetId, previousIds).catch(showStorageError);
@@ -28,7 +36,9 @@ export function useMoveItem() {
       });
     saveSequence(closetId, reorderItems(previousIds, from, targetIndex)).then(
       offerUndo,
-      showStorageError,
+      handleSaveFailure,
     );
-  };
+  }
+
+  return { moveItem, refusedMoveCount };
 }

@@ -20,6 +20,7 @@ export function useQuantityEditor() {
   function applyEdit(item: CatalogItem, quantity: number | null, isTyping: boolean) {
     haptics.play("key");
     setQuantity(sessionId, item, quantity);
+    view.moveKeypad(item.id);
     view.setState({ isTyping });
     if (quantity === null) view.unhideItem(item.id);
   }
@@ -29,7 +30,7 @@ export function useQuantityEditor() {
       const typedQuantity = view.getState().isTyping ? getQuantity(item) : null;
       applyEdit(item, appendDigit(typedQuantity, digit), true);
     },
-    eraseDigit: (item: CatalogItem) => {
+    deleteLastDigit: (item: CatalogItem) => {
       applyEdit(item, deleteDigit(getQuantity(item)), true);
     },
     addAmount: (item: CatalogItem, amount: number) => {

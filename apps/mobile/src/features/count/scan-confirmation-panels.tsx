@@ -6,7 +6,7 @@ import { Chip } from "@/ui/chip";
 import { Panel } from "@/ui/panel";
 import { PanelTitle } from "@/ui/panel-title";
 
-interface DecisionProps {
+interface ConfirmationProps {
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -15,7 +15,7 @@ export function UnlistedItemPanel({
   item,
   onConfirm,
   onCancel,
-}: DecisionProps & { item: CatalogItem }) {
+}: ConfirmationProps & { item: CatalogItem }) {
   const details = [formatPackaging(item), !item.active && "Discontinued"];
   return (
     <Panel>
@@ -30,7 +30,7 @@ export function UnlistedItemPanel({
   );
 }
 
-interface SwitchClosetPanelProps extends DecisionProps {
+interface SwitchClosetPanelProps extends ConfirmationProps {
   currentClosetName: string;
   scannedClosetName: string;
 }
