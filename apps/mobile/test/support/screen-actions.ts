@@ -27,7 +27,7 @@ export async function pressButton(name: Name): Promise<void> {
 
 export async function openTab(title: string): Promise<void> {
   // iOS has no tab role.
-  await pressControl(Platform.OS === "ios" ? "button" : "tab", new RegExp(`^${title}`));
+  await pressControl(Platform.OS === "ios" ? "button" : "tab", new RegExp(title));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -27,6 +27,7 @@ import {
   SWABS,
 } from "../../support/screen-data";
 import {
+  getButton,
   getHeading,
   listItemDescriptions,
   listTexts,
