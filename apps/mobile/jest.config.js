@@ -1,3 +1,10 @@
+const { availableParallelism } = require("node:os");
+
+// jest-expo 59 warns unless React Native's preset has this older pattern, which it then replaces.
+require("@react-native/jest-preset").transformIgnorePatterns = [
+  "node_modules/(?!((jest-)?react-native|@react-native(-community)?)/)",
+];
+
 // Packages that publish untranspiled source or only ES modules.
 const TRANSFORMED_PACKAGES = [
   "react-native",
@@ -66,7 +73,7 @@ module.exports = {
   // With a cold cache, a file's first test also transforms the screens that it opens.
   testTimeout: 120_000,
   // The default leaves one core idle, which is half of a 2-core machine.
-  maxWorkers: "100%",
+  maxWorkers: Math.min(availableParallelism(), 4),
   // A worker that has run the screen tests has a large heap, and can take over 500 ms to exit.
   workerGracefulExitTimeout: 5_000,
   projects: [unitProject, createScreenProject("ios"), createScreenProject("android")],

@@ -16,7 +16,10 @@ export function Panel({ children }: PropsWithChildren) {
   return (
     <Animated.View
       entering={ENTERING}
-      style={[styles.panel, { backgroundColor: colors.background, borderColor: colors.border }]}
+      style={[
+        styles.panel,
+        { backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.raisedSurface}` },
+      ]}
     >
       <ScrollView
         alwaysBounceVertical={false}
@@ -32,7 +35,6 @@ export function Panel({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
-    borderTopWidth: 1,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     overflow: "hidden",
