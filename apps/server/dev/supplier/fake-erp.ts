@@ -1,8 +1,7 @@
 import type { XmlElement } from "@rgrove/parse-xml";
 import { Router } from "express";
 
-import { getElement } from "../../src/cxml/xml-reader.ts";
-import { findElements } from "../../src/xml-elements.ts";
+import { findElements, getElement } from "../../src/cxml/xml-reader.ts";
 import { receiveDocument } from "./receive-document.ts";
 
 export interface ReceivedReport {

@@ -1,7 +1,6 @@
 import type { XmlElement } from "@rgrove/parse-xml";
 
-import { getElement } from "../../src/cxml/xml-reader.ts";
-import { findElements } from "../../src/xml-elements.ts";
+import { findElements, getElement } from "../../src/cxml/xml-reader.ts";
 
 export type OrderDecision = "approved" | "rejected";
 

@@ -1,9 +1,14 @@
 import axios from "axios";
 import { z } from "zod";
 
-import { getOwnText } from "../xml-elements.ts";
 import type { CxmlCredentials } from "./envelope.ts";
-import { getElement, InvalidDocumentError, parseAttributes, parseDocument } from "./xml-reader.ts";
+import {
+  getElement,
+  getOwnText,
+  InvalidDocumentError,
+  parseAttributes,
+  parseDocument,
+} from "./xml-reader.ts";
 
 export interface CxmlEndpoint extends CxmlCredentials {
   url: string;

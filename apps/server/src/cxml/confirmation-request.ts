@@ -2,9 +2,14 @@ import type { XmlElement } from "@rgrove/parse-xml";
 import { z } from "zod";
 
 import type { Confirmation, LineDecision } from "../orders/confirmation.ts";
-import { findElements, getOwnText } from "../xml-elements.ts";
 import { ORDER_PAYLOAD_ID_SUFFIX } from "./order-request.ts";
-import { getElement, InvalidDocumentError, parseAttributes } from "./xml-reader.ts";
+import {
+  findElements,
+  getElement,
+  getOwnText,
+  InvalidDocumentError,
+  parseAttributes,
+} from "./xml-reader.ts";
 
 const headerAttributesSchema = z.object({
   type: z.enum([

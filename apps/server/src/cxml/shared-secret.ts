@@ -3,7 +3,7 @@ import { timingSafeEqual } from "node:crypto";
 import type { XmlElement } from "@rgrove/parse-xml";
 
 import { hashSecret } from "../auth/secrets.ts";
-import { findElements, getOwnText } from "../xml-elements.ts";
+import { findElements, getOwnText } from "./xml-reader.ts";
 
 /** Compares digests, so the duration reveals neither the secret's content nor its length. */
 export function hasSharedSecret(root: XmlElement, expectedSecret: string): boolean {

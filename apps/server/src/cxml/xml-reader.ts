@@ -1,9 +1,8 @@
-import { parseXml, type XmlElement, XmlError } from "@rgrove/parse-xml";
+import { parseXml, XmlElement, XmlError, XmlText } from "@rgrove/parse-xml";
 import { decodeBuffer } from "encoding-sniffer";
 import type { z } from "zod";
 
 import { ApiError } from "../http/api-error.ts";
-import { findElements } from "../xml-elements.ts";
 
 /** Its message is safe to log and to return: it never quotes a credential. */
 export class InvalidDocumentError extends ApiError {
@@ -35,10 +34,31 @@ export function parseDocument(bytes: Buffer, contentType = ""): XmlElement {
   throw new InvalidDocumentError("The root element must be cXML");
 }
 
+/** `path` holds child element names, separated by slashes. */
+export function findElements(parent: XmlElement, path: string): XmlElement[] {
+  let elements = [parent];
+  for (const name of path.split("/")) {
+    elements = elements
+      .flatMap((element) => element.children)
+      .filter((child) => child instanceof XmlElement)
+      .filter((child) => child.name === name);
+  }
+  return elements;
+}
+
 export function getElement(parent: XmlElement, path: string): XmlElement {
   const [element] = findElements(parent, path);
   if (!element) throw new InvalidDocumentError(`${parent.name}/${path} is required`);
   return element;
+}
+
+/** Omits child elements. `element.text` recurses into them, so deep nesting overflows the stack. */
+export function getOwnText(element: XmlElement): string {
+  return element.children
+    .filter((child) => child instanceof XmlText)
+    .map((child) => child.text)
+    .join("")
+    .trim();
 }
 
 export function parseAttributes<Attributes>(

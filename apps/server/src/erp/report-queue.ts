@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 
-import { type ConstructorOptions, PgBoss } from "pg-boss";
+import type { ConstructorOptions, PgBoss } from "pg-boss";
 
 import type { Database, PooledDatabase } from "../db/database.ts";
 
@@ -14,8 +14,13 @@ export const FAILED_REPORT_QUEUE = "count-reports-failed";
 // pg-boss deletes a waiting job after its retention period and has no setting for "never".
 const MAX_RETENTION_SECONDS = 2 ** 31 - 1;
 
-function createJobQueue(database: PooledDatabase, options: ConstructorOptions): PgBoss {
-  return new PgBoss({
+async function createJobQueue(
+  database: PooledDatabase,
+  options: ConstructorOptions,
+): Promise<PgBoss> {
+  // Loaded on demand, so that other commands start faster.
+  const pgBoss = await import("pg-boss");
+  return new pgBoss.PgBoss({
     db: { executeSql: (text, values) => database.$client.query(text, values) },
     schedule: false,
     ...options,
@@ -24,7 +29,8 @@ function createJobQueue(database: PooledDatabase, options: ConstructorOptions): 
 
 /** Installs or upgrades pg-boss's schema, and creates the queues. */
 export async function installReportQueue(database: PooledDatabase): Promise<void> {
-  const queue = await createJobQueue(database, { supervise: false }).start();
+  const queue = await createJobQueue(database, { supervise: false });
+  await queue.start();
   try {
     await queue.createQueue(FAILED_REPORT_QUEUE, { retentionSeconds: MAX_RETENTION_SECONDS });
     await queue.createQueue(REPORT_QUEUE, {
@@ -48,7 +54,8 @@ export async function startReportQueue(
   database: PooledDatabase,
   onError: (error: Error) => void,
 ): Promise<PgBoss> {
-  const queue = createJobQueue(database, { migrate: false }).on("error", onError);
+  const queue = await createJobQueue(database, { migrate: false });
+  queue.on("error", onError);
   if (!(await queue.isInstalled())) {
     throw new Error(
       'The database at DATABASE_URL has no job queue. Run the "migrate" command first.',

@@ -1,7 +1,6 @@
 import type { Command } from "commander";
 import { z } from "zod";
 
-import { createIntegrations } from "../cxml/integrations.ts";
 import type { RunWithDatabase } from "../db/run-with-database.ts";
 import { integrationSettingsSchema, readSettings } from "../settings.ts";
 import { listUnacknowledgedOrders, resendOrder } from "./send-order.ts";
@@ -28,6 +27,8 @@ export function registerOrderCommands(program: Command, runWithDatabase: RunWith
     .argument("<id>", "the order's id")
     .action(async (id: string) => {
       if (!z.uuid().safeParse(id).success) throw new Error(`id must be a UUID, received "${id}"`);
+      // Loaded on demand, so that other commands start faster.
+      const { createIntegrations } = await import("../cxml/integrations.ts");
       const { storefront } = createIntegrations(readSettings(integrationSettingsSchema));
       if (!storefront) throw new Error("STOREFRONT_URL is required to resend an order");
 

@@ -42,7 +42,7 @@ async function inviteUser(database: Database, email: string) {
   return createInvitation(database, user.id, new Date());
 }
 
-/** Also revokes the user's tokens and invitation, which enabling the user must not revive. */
+/** Also revokes the user's refresh tokens and invitation, which enabling the user must not revive. */
 async function disableUser(database: PooledDatabase, email: string): Promise<void> {
   const { id } = await getUserByEmail(database, email);
   await database.transaction(async (transaction) => {

@@ -1,9 +1,8 @@
 import { expect, test } from "vitest";
 
 import { serializeOrderRequest } from "../../src/cxml/order-request.ts";
-import { getElement, parseDocument } from "../../src/cxml/xml-reader.ts";
+import { findElements, getElement, parseDocument } from "../../src/cxml/xml-reader.ts";
 import type { StorefrontOrder } from "../../src/orders/storefront.ts";
-import { findElements } from "../../src/xml-elements.ts";
 
 const HEADER = "Request/OrderRequest/OrderRequestHeader";
 const ITEM_DETAIL = "Request/OrderRequest/ItemOut/ItemDetail";

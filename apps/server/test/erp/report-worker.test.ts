@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { createCxmlErp } from "../../src/cxml/cxml-erp.ts";
-import { getElement } from "../../src/cxml/xml-reader.ts";
+import { findElements, getElement } from "../../src/cxml/xml-reader.ts";
 import { getOnlyRow } from "../../src/db/rows.ts";
 import {
   enqueueCountReport,
@@ -10,7 +10,6 @@ import {
 } from "../../src/erp/report-queue.ts";
 import { startReportWorker } from "../../src/erp/report-worker.ts";
 import { createLogger } from "../../src/logger.ts";
-import { findElements } from "../../src/xml-elements.ts";
 import { setUpCloset } from "../support/closet-fixture.ts";
 import { type Responder, respondWithStatus, startCxmlReceiver } from "../support/cxml-receiver.ts";
 import { setUpTestDatabase } from "../support/database.ts";

@@ -33,8 +33,8 @@ export async function readTable(
   }
   if (signature === ZIP_SIGNATURE) {
     // Loaded on demand, so that other commands start faster.
-    const { parseXlsx } = await import("./xlsx.ts");
-    const sheet = selectSheet(await parseXlsx(bytes), requiredColumns, options.sheet);
+    const { parseWorkbook } = await import("./xlsx/workbook.ts");
+    const sheet = selectSheet(parseWorkbook(bytes), requiredColumns, options.sheet);
     return splitAtHeader(sheet.rows, requiredColumns);
   }
   const text = ensureString(bytes, { encoding: options.encoding });

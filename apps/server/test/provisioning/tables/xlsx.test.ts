@@ -12,11 +12,20 @@ function buildWorkbook(cell: Cell): Promise<Buffer> {
   return writeWorkbook([["Price list"], [], ["Value"], [cell]]).toBuffer();
 }
 
+function replaceXml(workbook: Buffer, path: string, pattern: RegExp, xml: string): Uint8Array {
+  const files = unzipSync(workbook);
+  const partXml = strFromU8(files[path] ?? new Uint8Array());
+  expect(partXml).toMatch(pattern);
+  return zipSync({ ...files, [path]: strToU8(partXml.replace(pattern, xml)) });
+}
+
 async function buildWorkbookFromXml(cellXml: string): Promise<Uint8Array> {
-  const files = unzipSync(await buildWorkbook(1));
-  const sheetPath = "xl/worksheets/sheet1.xml";
-  const sheetXml = strFromU8(files[sheetPath] ?? new Uint8Array());
-  return zipSync({ ...files, [sheetPath]: strToU8(sheetXml.replace(/<c r="A4".*<\/c>/, cellXml)) });
+  return replaceXml(
+    await buildWorkbook(1),
+    "xl/worksheets/sheet1.xml",
+    /<c r="A4".*<\/c>/,
+    cellXml,
+  );
 }
 
 async function readFirstCell(workbook: Uint8Array, options?: TableOptions) {
@@ -45,6 +54,47 @@ test.each([
   ["an uncalculated formula", '<c r="A4"><f>1+1</f><v/></c>', "#UNCALCULATED!"],
 ])("does not read %s as a blank", async (_name, cellXml, expected) => {
   expect(await readFirstCell(await buildWorkbookFromXml(cellXml))).toBe(expected);
+});
+
+test.each([
+  ["several runs", "<is><r><t>Gauze </t></r><r><t>pad</t></r></is>", "Gauze pad"],
+  ["a pronunciation hint", "<is><t>薬</t><rPh><t>クスリ</t></rPh></is>", "薬"],
+  ["escaped characters", "<is><t>&#129508;&amp;_x000D_</t></is>", "🧤&\r"],
+  ["namespace prefixes", "<x:is><x:t>Gauze</x:t></x:is>", "Gauze"],
+])("reads a string with %s", async (_name, stringXml, expected) => {
+  const workbook = await buildWorkbookFromXml(`<c t="inlineStr">${stringXml}</c>`);
+
+  expect(await readFirstCell(workbook)).toBe(expected);
+});
+
+test("reads a number format whatever the order of its attributes", async () => {
+  const workbook = replaceXml(
+    await buildWorkbook({ value: 123, format: "000000" }),
+    "xl/styles.xml",
+    /(numFmtId="\d+") (formatCode="000000")/,
+    "$2 $1",
+  );
+
+  expect(await readFirstCell(workbook)).toBe("000123");
+});
+
+test("reads a date in the 1904 date system", async () => {
+  const workbook = replaceXml(
+    await buildWorkbook({ value: 1, format: "yyyy-mm-dd" }),
+    "xl/workbook.xml",
+    /<workbookPr/,
+    '<workbookPr date1904="1"',
+  );
+
+  expect(await readFirstCell(workbook)).toEqual(new Date("1904-01-02"));
+});
+
+test("keeps the row and column of a cell after empty ones", async () => {
+  const workbook = await buildWorkbookFromXml('<c r="AB4"><v>7</v></c>');
+
+  const { rows } = await readTable(await writeTemporaryFile(workbook), ["value"]);
+
+  expect(rows).toEqual([{ rowNumber: 4, cells: [...Array.from({ length: 27 }, () => ""), 7] }]);
 });
 
 test("finds the sheet that has the required columns", async () => {
