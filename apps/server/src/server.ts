@@ -14,6 +14,8 @@ import { createLogger } from "./logger.ts";
 import type { ServerSettings } from "./settings.ts";
 
 const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
+/** Shorter than the app's 15 s request timeout. */
+const QUERY_TIMEOUT_MS = 10_000;
 /** Longer than the app's 15 s request timeout, so no client still waits for a request cut off. */
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -23,8 +25,9 @@ export async function startServer(
   createRequestListener: (dependencies: AppDependencies) => Express = createApp,
 ): Promise<void> {
   const logger = createLogger(settings.LOG_LEVEL);
-  const database = connectDatabase(settings.DATABASE_URL, (error) => {
-    logger.warn({ err: error }, "Database connection lost");
+  const database = connectDatabase(settings.DATABASE_URL, {
+    queryTimeoutMs: QUERY_TIMEOUT_MS,
+    onConnectionError: (error) => logger.warn({ err: error }, "Database connection lost"),
   });
   const { storefront, erp } = createIntegrations(settings);
   const reportQueue = await startReportQueue(database, (error) => {

@@ -35,7 +35,7 @@ export async function limitFailedAttempts<Result>(
   const limits = [
     createClientLimit(database, attempt),
     createLimit(database, MAX_FAILURES_PER_ADDRESS, ["address", attempt.clientAddress]),
-    createLimit(database, MAX_FAILURES_PER_EMAIL, [attempt.credential, attempt.email]),
+    createEmailLimit(database, attempt),
   ];
   for (const limit of limits) await consumeAttempt(limit);
 
@@ -50,8 +50,12 @@ export async function resetFailedAttempts(
   database: PooledDatabase,
   attempt: Attempt,
 ): Promise<void> {
-  const { limiter, key } = createClientLimit(database, attempt);
-  await limiter.delete(key);
+  const limits = [createClientLimit(database, attempt), createEmailLimit(database, attempt)];
+  await Promise.all(limits.map(({ limiter, key }) => limiter.delete(key)));
+}
+
+function createEmailLimit(database: PooledDatabase, { credential, email }: Attempt): Limit {
+  return createLimit(database, MAX_FAILURES_PER_EMAIL, [credential, email]);
 }
 
 function createClientLimit(

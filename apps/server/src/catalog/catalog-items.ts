@@ -5,7 +5,7 @@ import { definePreparedQuery } from "../db/prepared-query.ts";
 import { catalogItems } from "../db/schema/catalog.ts";
 import { ApiError } from "../http/api-error.ts";
 import { buildPage, type Page } from "../http/pagination.ts";
-import { normalizeBarcode } from "./barcodes.ts";
+import { listStoredForms, listZeroPaddedForms, normalizeBarcode } from "./barcodes.ts";
 import type { CatalogItem, CatalogPage } from "./schemas.ts";
 import { getCatalogVersion } from "./version.ts";
 
@@ -41,15 +41,19 @@ export function findCatalogItemsByCodes(
   codes: string[],
 ): Promise<CatalogItem[]> {
   return selectItemsByCodes(database, {
-    itemNumbers: codes,
-    barcodes: codes.map(normalizeBarcode),
+    itemNumbers: codes.flatMap(listZeroPaddedForms),
+    barcodes: codes.flatMap(listStoredForms),
   });
 }
 
 export async function getCatalogItemByCode(database: Database, code: string): Promise<CatalogItem> {
   const matches = await findCatalogItemsByCodes(database, [code]);
+  const barcode = normalizeBarcode(code);
   // Shelf labels hold item numbers, so an item number wins over another item's equal barcode.
-  const item = matches.find((match) => match.id === code) ?? matches[0];
+  const item =
+    matches.find((match) => match.id === code) ??
+    matches.find((match) => match.barcode === barcode || match.packBarcode === barcode) ??
+    matches[0];
   if (!item) throw new ApiError("not_found", "Item not in catalog");
   return item;
 }

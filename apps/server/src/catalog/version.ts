@@ -2,6 +2,7 @@ import { and, eq, sql } from "drizzle-orm";
 
 import { incrementItemsVersions } from "../closets/items-version.ts";
 import type { Database } from "../db/database.ts";
+import { matchesAny } from "../db/matches-any.ts";
 import { catalogItems, catalogVersion } from "../db/schema/catalog.ts";
 import { closetItems } from "../db/schema/closets.ts";
 import type { CatalogVersion } from "./schemas.ts";
@@ -34,10 +35,7 @@ export async function recordCatalogChange(
     .selectDistinct({ closetId: closetItems.closetId })
     .from(closetItems)
     .where(
-      and(
-        eq(closetItems.active, true),
-        sql`${closetItems.catalogItemId} = any(${sql.param(updatedItemIds)})`,
-      ),
+      and(eq(closetItems.active, true), matchesAny(closetItems.catalogItemId, updatedItemIds)),
     );
   await incrementItemsVersions(
     transaction,

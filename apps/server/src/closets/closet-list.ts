@@ -3,7 +3,7 @@ import { createHash } from "node:crypto";
 import { sql } from "drizzle-orm";
 
 import type { Database } from "../db/database.ts";
-import { isEffectiveOrder } from "../db/order-conditions.ts";
+import { isNotRejectedOrFailed } from "../db/order-conditions.ts";
 import { definePreparedSql } from "../db/prepared-query.ts";
 import type { Closet, ClosetList } from "./schemas.ts";
 
@@ -36,7 +36,7 @@ const selectClosets = definePreparedSql<Closet>(
       ) as "lastCount",
       (
         select created_at from orders
-        where closet_id = closets.id and ${isEffectiveOrder}
+        where closet_id = closets.id and ${isNotRejectedOrFailed}
         order by created_at desc limit 1
       ) as "lastOrderedAt"
     from closets

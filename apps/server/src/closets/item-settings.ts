@@ -97,7 +97,7 @@ async function requireActiveCatalogItem(database: Database, catalogItemId: strin
   if (!item.active) throw new ApiError("invalid_input", `Item ${catalogItemId} is discontinued.`);
 }
 
-/** Throws if the closet has no room for another item. */
+/** Throws if the closet already has MAX_CLOSET_ITEM_COUNT items. */
 async function getNextSortOrder(database: Database, closetId: string): Promise<number> {
   const { itemCount, lastSortOrder } = getOnlyRow(
     await database

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 
 import type { Database } from "../db/database.ts";
+import { matchesAny } from "../db/matches-any.ts";
 import { closets } from "../db/schema/closets.ts";
 
 /**
@@ -14,5 +15,5 @@ export async function incrementItemsVersions(
   await transaction
     .update(closets)
     .set({ itemsVersion: sql`${closets.itemsVersion} + 1` })
-    .where(sql`${closets.id} = any(${sql.param(closetIds)})`);
+    .where(matchesAny(closets.id, closetIds));
 }

@@ -2,7 +2,7 @@ import { and, desc, eq, gte, isNotNull, not, sql } from "drizzle-orm";
 
 import { getCloset } from "../closets/closet-access.ts";
 import type { Database } from "../db/database.ts";
-import { isEffectiveOrder } from "../db/order-conditions.ts";
+import { isNotRejectedOrFailed } from "../db/order-conditions.ts";
 import { groupRows } from "../db/rows.ts";
 import { countLines, countSessions } from "../db/schema/counts.ts";
 import { orderLines, orders } from "../db/schema/orders.ts";
@@ -78,7 +78,7 @@ function selectOrderEvents(database: Database, closetId: string, startTime: Date
       and(
         eq(orders.closetId, closetId),
         gte(orders.createdAt, startTime),
-        isEffectiveOrder,
+        isNotRejectedOrFailed,
         not(orderLines.rejected),
       ),
     );

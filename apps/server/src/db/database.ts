@@ -2,6 +2,8 @@ import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import type { PgTransactionConfig } from "drizzle-orm/pg-core";
 import { Pool, type PoolClient } from "pg";
 
+import { isDatabaseUnavailable } from "./errors.ts";
+
 const CONNECTION_TIMEOUT_MS = 5_000;
 
 export const COLUMN_CASING = "snake_case";
@@ -17,16 +19,23 @@ export interface PooledDatabase extends Database {
   ) => Promise<Result>;
 }
 
-/** Kept between transactions, so that a connection's prepared queries are too. */
+interface ConnectionOptions {
+  /** Without it, a query waits forever on an open connection that has stopped answering. */
+  queryTimeoutMs?: number;
+  onConnectionError?: (error: Error) => void;
+}
+
+/** Cached between transactions, so that a connection's prepared queries are too. */
 const databaseByClient = new WeakMap<PoolClient, NodePgDatabase & Database>();
 
 export function connectDatabase(
   databaseUrl: string,
-  onConnectionError: (error: Error) => void = () => {},
+  { queryTimeoutMs, onConnectionError = () => {} }: ConnectionOptions = {},
 ): PooledDatabase {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     allowExitOnIdle: true,
   });
   // A dropped connection emits "error" on its client, and on the pool too if it was idle. Either
@@ -47,10 +56,15 @@ function createTransactionRunner(pool: Pool): PooledDatabase["transaction"] {
     const client = await pool.connect();
     const database = databaseByClient.get(client) ?? drizzle({ client, casing: COLUMN_CASING });
     databaseByClient.set(client, database);
+    let shouldDestroyClient = false;
     try {
       return await database.transaction(() => action(database), config);
+    } catch (error) {
+      // After a timeout the transaction may still be open, so the pool must not reuse the connection.
+      shouldDestroyClient = isDatabaseUnavailable(error);
+      throw error;
     } finally {
-      client.release();
+      client.release(shouldDestroyClient);
     }
   };
 }

@@ -19,7 +19,7 @@ const SOCKET_ERROR_CODES = new Set<unknown>([
 
 /** pg gives its own connection errors neither a class nor a code. */
 const CONNECTION_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 /** Drizzle's wrapper quotes the query's parameters, which must reach neither a log nor a terminal. */
 export function unwrapQueryError(error: unknown): Error {

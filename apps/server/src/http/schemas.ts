@@ -26,7 +26,6 @@ export function createLinesSchema<Line extends z.ZodType<{ catalogItemId: string
 ) {
   return z
     .array(lineSchema)
-    .min(1)
     .max(MAX_LINE_COUNT)
     .refine(
       (lines) => hasNoDuplicates(lines.map((line) => line.catalogItemId)),

@@ -1,7 +1,7 @@
 import { and, desc, eq, gte, not, or, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../db/database.ts";
-import { isEffectiveOrder } from "../db/order-conditions.ts";
+import { isNotRejectedOrFailed } from "../db/order-conditions.ts";
 import { orderLines, orders } from "../db/schema/orders.ts";
 import type { OrderedItem } from "./schemas.ts";
 
@@ -14,7 +14,7 @@ export function isOpenOrder(lastCountedAt: Date | null, now: Date): SQL<boolean>
     gte(orders.createdAt, new Date(now.getTime() - OPEN_PERIOD_MS)),
     lastCountedAt ? gte(orders.createdAt, lastCountedAt) : undefined,
   );
-  return sql`${and(isEffectiveOrder, mayBeUndelivered)}`;
+  return sql`${and(isNotRejectedOrFailed, mayBeUndelivered)}`;
 }
 
 export function listOrderedItems(
@@ -37,7 +37,7 @@ export function listOrderedItems(
     })
     .from(orders)
     .innerJoin(orderLines, eq(orderLines.orderId, orders.id))
-    .where(and(eq(orders.closetId, closet.id), isEffectiveOrder, not(orderLines.rejected)))
+    .where(and(eq(orders.closetId, closet.id), isNotRejectedOrFailed, not(orderLines.rejected)))
     .as("lines");
 
   const { catalogItemId, orderId, quantity, orderedAt, status, isOpen } = lines;

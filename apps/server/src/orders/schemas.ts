@@ -53,7 +53,7 @@ export const placeOrderRequestSchema = z
     sessionId: z.uuid().nullish(),
     purchaseOrderNumber: textSchema.trim().max(64).nullish(),
     allowAdditionalOrder: z.boolean().optional(),
-    lines: createLinesSchema(placeOrderLineSchema),
+    lines: createLinesSchema(placeOrderLineSchema).min(1),
   })
   .meta({ id: "PlaceOrderRequest" });
 

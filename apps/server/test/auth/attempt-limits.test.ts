@@ -117,3 +117,13 @@ test("lets a blocked user sign in after setting a new password", async () => {
 
   await sendThroughProxy("/auth/login", CREDENTIALS).expect(200);
 });
+
+test("unblocks an email that other addresses blocked after its user sets a new password", async () => {
+  const user = await insertUserWithCredentials(database);
+  const { code } = await createInvitation(database, user.id, new Date());
+  await runInParallel(50, (index) => recordFailure({ clientAddress: `198.51.100.${index}` }));
+
+  await sendThroughProxy("/auth/password", { ...CREDENTIALS, invitationCode: code });
+
+  await sendThroughProxy("/auth/login", CREDENTIALS).expect(200);
+});

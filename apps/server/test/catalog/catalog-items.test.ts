@@ -38,6 +38,25 @@ describe("lookup by code", () => {
     expect(body.id).toBe("12345670");
   });
 
+  test.each(["50000463916", "0050000463916", "00050000463916"])(
+    "finds item number 050000463916 by %s",
+    async (code) => {
+      await insertCatalogItem(database, { id: "050000463916" });
+
+      const { body } = await getAsCounter(`/catalog/barcode/${code}`);
+
+      expect(body.id).toBe("050000463916");
+    },
+  );
+
+  test("finds a UPC-E that was imported without its leading zero", async () => {
+    await insertCatalogItem(database, { id: "GLOVES", barcode: "4252614" });
+
+    const { body } = await getAsCounter("/catalog/barcode/04252614");
+
+    expect(body.id).toBe("GLOVES");
+  });
+
   test("finds a discontinued item", async () => {
     await insertCatalogItem(database, { id: "GLOVES", active: false });
 

@@ -107,6 +107,14 @@ describe("a duplicate", () => {
     await client.post("/sessions").send(request).expect(200);
   });
 
+  test("is recognized without any lines", async () => {
+    const { client, closet, submitCount } = await setUpCloset(database);
+    const { sessionId } = await submitCount({ GLOVES: 4 });
+    const request = { ...buildCountRequest(closet.id, {}), sessionId };
+
+    await client.post("/sessions").send(request).expect(200);
+  });
+
   test("is stored once when sent 5 times in parallel", async () => {
     const { client, closet } = await setUpCloset(database);
     const request = buildCountRequest(closet.id, { GLOVES: 4 });

@@ -9,7 +9,7 @@ import { createAnonymousClient, createClient } from "../support/app.ts";
 import { insertUser } from "../support/builders.ts";
 import { setUpTestDatabase } from "../support/database.ts";
 
-const { database } = await setUpTestDatabase();
+const { database, databaseUrl } = await setUpTestDatabase();
 
 /** Connects to a server that drops every connection. */
 async function connectUnavailableDatabase() {
@@ -18,6 +18,27 @@ async function connectUnavailableDatabase() {
   onTestFinished(() => void server.close());
   return connectDatabase(`postgres://postgres@127.0.0.1:${(server.address() as AddressInfo).port}`);
 }
+
+/** Returns a pool whose connections are open, but never deliver an answer. */
+function connectUnresponsiveDatabase() {
+  const unresponsiveDatabase = connectDatabase(databaseUrl, { queryTimeoutMs: 50 });
+  const pool = unresponsiveDatabase.$client;
+  pool.on("acquire", (client) => client.connection.stream.pause());
+  onTestFinished(() => pool.end());
+  return unresponsiveDatabase;
+}
+
+test("fails the health check when an open connection stops answering", async () => {
+  await createAnonymousClient(connectUnresponsiveDatabase()).get("/health").expect(503);
+});
+
+test("does not reuse a connection whose transaction timed out", async () => {
+  const unresponsiveDatabase = connectUnresponsiveDatabase();
+
+  await expect(unresponsiveDatabase.transaction(async () => {})).rejects.toThrow("begin");
+
+  expect(unresponsiveDatabase.$client.totalCount).toBe(0);
+});
 
 test("releases a connection that is dropped during BEGIN", async () => {
   const pool = database.$client;

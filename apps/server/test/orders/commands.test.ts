@@ -85,7 +85,7 @@ test("resend refuses an order whose first storefront call is still running", asy
   );
   stubStorefrontSettings(receiver.endpoint);
   const request = buildOrderRequest(closet.id);
-  const placedOrder = client.post("/orders").send(request).then();
+  const placedOrder = Promise.resolve(client.post("/orders").send(request));
   await expect.poll(() => openResponses, { timeout: 10_000 }).toHaveLength(1);
 
   await expect(runOrdersCommand(`resend ${request.orderId}`)).rejects.toThrow("still being sent");

@@ -18,6 +18,11 @@ function getTypedVariants(typedText: string): (string | null)[] {
   return [text, getProductKey(text, "unknown"), text.length === 8 ? parseUpcE(text) : null];
 }
 
+/** A spreadsheet may have dropped the leading zero of a UPC-E or EAN-8 before the catalog import. */
+function getSevenDigitForm(scannedText: string): string | null {
+  return /^0\d{7}$/.test(scannedText) ? scannedText.slice(1) : null;
+}
+
 /** Returns the codes to look up for a scan, in matching order: the exact text comes first. */
 export function getLookupCodes(scannedText: string, format: BarcodeFormat): string[] {
   const codes = [
@@ -25,6 +30,7 @@ export function getLookupCodes(scannedText: string, format: BarcodeFormat): stri
     removeSymbologyIdentifier(scannedText),
     getProductKey(scannedText, format),
     ...(format === "unknown" ? getTypedVariants(scannedText) : []),
+    format === "upc-e" || format === "ean-8" ? getSevenDigitForm(scannedText) : null,
   ].filter((code): code is string => code !== null && code !== "");
 
   const normalizedCodes = codes.map(normalizeBarcode);

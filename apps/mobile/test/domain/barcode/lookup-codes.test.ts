@@ -39,6 +39,12 @@ describe("findItemByScan", () => {
     expect(findItemByScan([item], "07385218", "unknown")).toBe(item);
   });
 
+  test("finds a UPC-E that the catalog holds without its leading zero", () => {
+    const item = buildCatalogItem({ barcode: "4252614" });
+
+    expect(findItemByScan([item], "04252614", "upc-e")).toBe(item);
+  });
+
   test("prefers a match of the exact text to a match of its product key", () => {
     const exactItem = buildCatalogItem({ id: "KIT-1", barcode: "010005000046391610A" });
 
