@@ -56,7 +56,9 @@ CREATE TABLE "catalog_items" (
 	"pack_barcode" text,
 	"unit_price" numeric,
 	"active" boolean DEFAULT true NOT NULL,
-	"search_vector" "tsvector" GENERATED ALWAYS AS (to_tsvector('simple', regexp_replace(id || ' ' || description, '[^[:alnum:]]+', ' ', 'g'))) STORED,
+	"search_vector" "tsvector" GENERATED ALWAYS AS (to_tsvector('simple', regexp_replace(case when octet_length(id || ' ' || description) = length(id || ' ' || description)
+  then id || ' ' || description
+  else regexp_replace(normalize(id || ' ' || description, nfd), '[\u0300-\u036f]', '', 'g') end, '[[:punct:]]', ' ', 'g') || ' ' || regexp_replace(id, '[[:punct:] ]', '', 'g'))) STORED,
 	CONSTRAINT "catalog_items_pack_size_check" CHECK ("catalog_items"."pack_size" between 1 and 99999),
 	CONSTRAINT "catalog_items_unit_price_check" CHECK ("catalog_items"."unit_price" >= 0)
 );
@@ -155,6 +157,8 @@ CREATE TABLE "orders" (
 	"purchase_order_number" text,
 	"currency" text NOT NULL,
 	"acknowledged_at" timestamp (3) with time zone,
+	"send_lease_expires_at" timestamp (3) with time zone,
+	"confirmations" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -164,8 +168,6 @@ ALTER TABLE "users" ADD CONSTRAINT "users_account_id_accounts_id_fk" FOREIGN KEY
 ALTER TABLE "closet_items" ADD CONSTRAINT "closet_items_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closet_items" ADD CONSTRAINT "closet_items_catalog_item_id_catalog_items_id_fk" FOREIGN KEY ("catalog_item_id") REFERENCES "public"."catalog_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closets" ADD CONSTRAINT "closets_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "count_lines" ADD CONSTRAINT "count_lines_session_id_count_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."count_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "count_lines" ADD CONSTRAINT "count_lines_catalog_item_id_catalog_items_id_fk" FOREIGN KEY ("catalog_item_id") REFERENCES "public"."catalog_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "count_sessions" ADD CONSTRAINT "count_sessions_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "count_sessions" ADD CONSTRAINT "count_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "latest_quantities" ADD CONSTRAINT "latest_quantities_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

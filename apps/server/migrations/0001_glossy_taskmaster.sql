@@ -1,1 +1,0 @@
-ALTER TABLE "orders" ADD COLUMN "confirmations" jsonb DEFAULT '[]'::jsonb NOT NULL;

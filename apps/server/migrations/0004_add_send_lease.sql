@@ -1,1 +1,0 @@
-ALTER TABLE "orders" ADD COLUMN "send_lease_expires_at" timestamp (3) with time zone;
