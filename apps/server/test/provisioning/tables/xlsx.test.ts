@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import writeWorkbook, { type Cell } from "write-excel-file/node";
 
 import { readTable, type TableOptions } from "../../../src/provisioning/tables/read-table.ts";
+import { parseWorkbook } from "../../../src/provisioning/tables/xlsx/workbook.ts";
 import { writeTemporaryFile } from "../../support/import-files.ts";
 
 const JANUARY_SHEET = { sheet: "January", data: [["value"], ["old"]] };
@@ -76,6 +77,17 @@ test("reads a number format whatever the order of its attributes", async () => {
   );
 
   expect(await readFirstCell(workbook)).toBe("000123");
+});
+
+test("reads a workbook without shared strings", async () => {
+  const workbook = replaceXml(
+    await writeWorkbook([[7]]).toBuffer(),
+    "xl/_rels/workbook.xml.rels",
+    /<Relationship [^>]*sharedStrings[^>]*>/,
+    "",
+  );
+
+  expect(parseWorkbook(Buffer.from(workbook))).toMatchObject([{ rows: [{ cells: [7] }] }]);
 });
 
 test("reads a date in the 1904 date system", async () => {

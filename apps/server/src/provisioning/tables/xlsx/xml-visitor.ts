@@ -16,6 +16,8 @@ interface XmlVisitor {
 
 /** Builds no tree, because a worksheet has millions of elements. Names lose their prefix. */
 export function visitElements(xml: Uint8Array, visitor: XmlVisitor): void {
+  if (xml.length === 0) return;
+
   let text = "";
   const parser = new Parser()
     .on("openTag", (name, getAttributes) => {
