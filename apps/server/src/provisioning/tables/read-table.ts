@@ -34,7 +34,7 @@ export async function readTable(
   if (signature === ZIP_SIGNATURE) {
     // Loaded on demand, so that other commands start faster.
     const { parseWorkbook } = await import("./xlsx/workbook.ts");
-    const sheet = selectSheet(parseWorkbook(bytes), requiredColumns, options.sheet);
+    const sheet = selectSheet(await parseWorkbook(bytes), requiredColumns, options.sheet);
     return splitAtHeader(sheet.rows, requiredColumns);
   }
   const text = ensureString(bytes, { encoding: options.encoding });

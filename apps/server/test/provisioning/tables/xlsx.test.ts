@@ -87,7 +87,7 @@ test("reads a workbook without shared strings", async () => {
     "",
   );
 
-  expect(parseWorkbook(Buffer.from(workbook))).toMatchObject([{ rows: [{ cells: [7] }] }]);
+  expect(await parseWorkbook(Buffer.from(workbook))).toMatchObject([{ rows: [{ cells: [7] }] }]);
 });
 
 test("reads a date in the 1904 date system", async () => {

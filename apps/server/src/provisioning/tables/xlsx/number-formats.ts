@@ -1,6 +1,7 @@
 import { format, getFormatFromId, getFormatInfo } from "numfmt";
 
 import type { Cell } from "../sheet.ts";
+import type { Part } from "./archive.ts";
 import { listAttributes } from "./xml-visitor.ts";
 
 /** Excel keeps 15 significant digits. Any further digit is binary rounding noise, or lost. */
@@ -10,14 +11,16 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 export type NumberConverter = (value: number) => Cell;
 
 /** Returns a converter for each cell style. `epoch` is the date whose serial number is 0. */
-export function createNumberConverters(stylesXml: Uint8Array, epoch: Date): NumberConverter[] {
+export async function createNumberConverters(
+  styles: Part,
+  epoch: Date,
+): Promise<NumberConverter[]> {
+  const numberFormats = await listAttributes(styles, "numFmts", "numFmt");
+  const cellStyles = await listAttributes(styles, "cellXfs", "xf");
   const customFormats = new Map(
-    listAttributes(stylesXml, "numFmts", "numFmt").map(({ numFmtId, formatCode }) => [
-      numFmtId,
-      formatCode,
-    ]),
+    numberFormats.map(({ numFmtId, formatCode }) => [numFmtId, formatCode]),
   );
-  return listAttributes(stylesXml, "cellXfs", "xf").map(({ numFmtId = "0" }) =>
+  return cellStyles.map(({ numFmtId = "0" }) =>
     createNumberConverter(customFormats.get(numFmtId) ?? getFormatFromId(Number(numFmtId)), epoch),
   );
 }

@@ -1,3 +1,4 @@
+import type { Part } from "./archive.ts";
 import { visitElements } from "./xml-visitor.ts";
 
 /** Excel writes a control character, such as a carriage return, as _x000D_. */
@@ -23,10 +24,10 @@ export class StringCollector {
   }
 }
 
-export function parseSharedStrings(xml: Uint8Array): string[] {
+export async function parseSharedStrings(part: Part): Promise<string[]> {
   const strings: string[] = [];
   const collector = new StringCollector();
-  visitElements(xml, {
+  await visitElements(part, {
     onClose(name, text) {
       if (name === "si") strings.push(collector.takeString());
       else collector.addElement(name, text);

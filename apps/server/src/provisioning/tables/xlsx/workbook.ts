@@ -1,22 +1,17 @@
-import { posix } from "node:path";
-
-import { unzipSync } from "fflate";
-
 import type { Sheet } from "../sheet.ts";
+import { type Archive, openArchive, type Part } from "./archive.ts";
 import { createNumberConverters } from "./number-formats.ts";
 import { parseSharedStrings } from "./strings.ts";
 import { parseWorksheet } from "./worksheet.ts";
 import { type Attributes, listAttributes } from "./xml-visitor.ts";
 
-const MAX_UNPACKED_MEGABYTES = 500;
-
 /**
  * Reads the workbook's XML parts directly, because read-excel-file hides the number formats and
  * error values on which an item number or a price depends.
  */
-export function parseWorkbook(archive: Buffer): Sheet[] {
+export async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    return parseSheets(archive);
+    return await parseSheets(await openArchive(bytes));
   } catch (error) {
     const reason = error instanceof Error ? error.message : String(error);
     throw new Error(`Cannot read the workbook (${reason}). Save it again as .xlsx or CSV.`, {
@@ -25,45 +20,30 @@ export function parseWorkbook(archive: Buffer): Sheet[] {
   }
 }
 
-function parseSheets(archive: Buffer): Sheet[] {
-  const workbookXml = readPart(archive, "workbook.xml");
-  const relationshipsXml = readPart(archive, "_rels/workbook.xml.rels");
-  const relationships = listAttributes(relationshipsXml, "Relationships", "Relationship");
-  function readRelatedPart(isMatch: (relationship: Attributes) => boolean): Uint8Array {
+async function parseSheets(archive: Archive): Promise<Sheet[]> {
+  const workbook = archive.getPart("workbook.xml");
+  const relationshipsPart = archive.getPart("_rels/workbook.xml.rels");
+  const relationships = await listAttributes(relationshipsPart, "Relationships", "Relationship");
+  function findRelatedPart(isMatch: (relationship: Attributes) => boolean): Part | undefined {
     const target = relationships.find(isMatch)?.Target;
-    return target ? readPart(archive, target) : new Uint8Array();
+    return target ? archive.getPart(target) : undefined;
   }
 
-  const stylesXml = readRelatedPart(({ Type = "" }) => Type.endsWith("/styles"));
-  const stringsXml = readRelatedPart(({ Type = "" }) => Type.endsWith("/sharedStrings"));
+  const styles = findRelatedPart(({ Type = "" }) => Type.endsWith("/styles"));
+  const strings = findRelatedPart(({ Type = "" }) => Type.endsWith("/sharedStrings"));
   const tables = {
-    numberConverters: createNumberConverters(stylesXml, getEpoch(workbookXml)),
-    sharedStrings: parseSharedStrings(stringsXml),
+    numberConverters: styles ? await createNumberConverters(styles, await readEpoch(workbook)) : [],
+    sharedStrings: strings ? await parseSharedStrings(strings) : [],
   };
-  return listAttributes(workbookXml, "sheets", "sheet").map(({ name = "", id }) => {
-    const worksheetXml = readRelatedPart(({ Id }) => Id === id);
-    return { name, rows: parseWorksheet(worksheetXml, tables) };
-  });
+  const sheets: Sheet[] = [];
+  for (const { name = "", id } of await listAttributes(workbook, "sheets", "sheet")) {
+    const worksheet = findRelatedPart(({ Id }) => Id === id);
+    if (worksheet) sheets.push({ name, rows: await parseWorksheet(worksheet, tables) });
+  }
+  return sheets;
 }
 
-/** `target` is an absolute path in the archive, or relative to its xl directory. */
-function readPart(archive: Buffer, target: string): Uint8Array {
-  const path = posix.resolve("/xl", target).slice(1);
-  let unpackedBytes = 0;
-  const files = unzipSync(archive, {
-    filter: ({ name, originalSize }) => {
-      unpackedBytes += originalSize;
-      if (unpackedBytes > MAX_UNPACKED_MEGABYTES * 1024 * 1024) {
-        throw new RangeError(`it unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB`);
-      }
-      return name === path;
-    },
-  });
-  if (!files[path]) throw new Error(`${path} is missing`);
-  return files[path];
-}
-
-function getEpoch(workbookXml: Uint8Array): Date {
-  const date1904 = listAttributes(workbookXml, "workbook", "workbookPr")[0]?.date1904;
+async function readEpoch(workbook: Part): Promise<Date> {
+  const [{ date1904 } = {}] = await listAttributes(workbook, "workbook", "workbookPr");
   return new Date(date1904 === "1" || date1904 === "true" ? "1904-01-01" : "1899-12-30");
 }

@@ -1,4 +1,5 @@
 import { type Cell, isBlank, type SheetRow } from "../sheet.ts";
+import type { Part } from "./archive.ts";
 import { convertPlainNumber, type NumberConverter } from "./number-formats.ts";
 import { StringCollector } from "./strings.ts";
 import { type Attributes, visitElements } from "./xml-visitor.ts";
@@ -18,13 +19,13 @@ interface CellElement {
 const COLUMN_LETTERS_PATTERN = /^[A-Z]{1,3}/;
 const ALPHABET = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 
-export function parseWorksheet(xml: Uint8Array, tables: WorkbookTables): SheetRow[] {
+export async function parseWorksheet(part: Part, tables: WorkbookTables): Promise<SheetRow[]> {
   const rows: SheetRow[] = [];
   const inlineString = new StringCollector();
   let row: SheetRow = { rowNumber: 0, cells: [] };
   let cell: CellElement = { attributes: {} };
 
-  visitElements(xml, {
+  await visitElements(part, {
     onOpen(name, getAttributes) {
       if (name === "c") cell = { attributes: getAttributes() };
       if (name === "row")

@@ -1,9 +1,7 @@
-import { StringDecoder } from "node:string_decoder";
-
 import { decodeXML } from "entities/decode";
 import { Parser } from "saxen";
 
-const CHUNK_BYTES = 32 * 1024;
+import type { Part } from "./archive.ts";
 
 export type Attributes = Record<string, string>;
 
@@ -15,9 +13,7 @@ interface XmlVisitor {
 }
 
 /** Builds no tree, because a worksheet has millions of elements. Names lose their prefix. */
-export function visitElements(xml: Uint8Array, visitor: XmlVisitor): void {
-  if (xml.length === 0) return;
-
+export async function visitElements(part: Part, visitor: XmlVisitor): Promise<void> {
   let text = "";
   const parser = new Parser()
     .on("openTag", (name, getAttributes) => {
@@ -28,22 +24,20 @@ export function visitElements(xml: Uint8Array, visitor: XmlVisitor): void {
     .on("cdata", (value) => (text += value))
     .on("closeTag", (name) => visitor.onClose?.(removePrefix(name), text));
 
-  const decoder = new StringDecoder();
-  for (let start = 0; start < xml.length; start += CHUNK_BYTES) {
-    parser.write(decoder.write(xml.subarray(start, start + CHUNK_BYTES)));
-  }
+  const stream = await part.openStream();
+  for await (const chunk of stream.setEncoding("utf8")) parser.write(chunk);
   parser.end();
 }
 
 /** Returns the decoded attributes of each `elementName` inside a `containerName`. */
-export function listAttributes(
-  xml: Uint8Array,
+export async function listAttributes(
+  part: Part,
   containerName: string,
   elementName: string,
-): Attributes[] {
+): Promise<Attributes[]> {
   const matches: Attributes[] = [];
   let isInContainer = false;
-  visitElements(xml, {
+  await visitElements(part, {
     onOpen(name, getAttributes) {
       if (name === containerName) isInContainer = true;
       if (name === elementName && isInContainer) matches.push(decodeAttributes(getAttributes()));
