@@ -30,3 +30,17 @@ export function FormField<Values extends FieldValues>({
     />
   );
 }
+
+export function EmailField<Values extends FieldValues>(
+  props: Omit<FormFieldProps<Values>, "label">,
+) {
+  return (
+    <FormField
+      label="Email"
+      inputMode="email"
+      autoComplete="username"
+      enterKeyHint="next"
+      {...props}
+    />
+  );
+}

@@ -11,7 +11,7 @@ import { Screen } from "@/ui/screen";
 import { ScreenHeader } from "@/ui/screen-header";
 
 import { getAuthErrorMessage, PASSWORD_HINT, setPasswordSchema } from "./auth-forms";
-import { FormField } from "./form-field";
+import { EmailField, FormField } from "./form-field";
 import { FormScrollView } from "./form-scroll-view";
 
 export function SetPasswordScreen() {
@@ -42,13 +42,9 @@ export function SetPasswordScreen() {
           title="Set your password"
           subtitle="New here, or forgot your password? Ask your supplier for an invitation code."
         />
-        <FormField
+        <EmailField
           control={control}
           name="email"
-          label="Email"
-          inputMode="email"
-          autoComplete="username"
-          enterKeyHint="next"
           onSubmitEditing={() => setFocus("invitationCode")}
         />
         <FormField

@@ -16,7 +16,7 @@ import { Screen } from "@/ui/screen";
 import { Text } from "@/ui/text";
 
 import { getAuthErrorMessage, signInSchema } from "./auth-forms";
-import { FormField } from "./form-field";
+import { EmailField, FormField } from "./form-field";
 import { FormScrollView } from "./form-scroll-view";
 
 function getExpiryMessage(pendingCount: number): string {
@@ -68,15 +68,7 @@ export function SignInScreen() {
             message={getExpiryMessage(expired.pendingCount)}
           />
         )}
-        <FormField
-          control={control}
-          name="email"
-          label="Email"
-          inputMode="email"
-          autoComplete="username"
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus("password")}
-        />
+        <EmailField control={control} name="email" onSubmitEditing={() => setFocus("password")} />
         <FormField
           control={control}
           name="password"
