@@ -11,7 +11,13 @@ export async function waitForIdleScreen(page: Page): Promise<void> {
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
     document.addEventListener("scroll", resetFrameCount, { capture: true });
 
-    while (frameCount++ < idleFrameCount) await new Promise(requestAnimationFrame);
+    // A spinner never ends, so only a finite CSS animation counts.
+    const isTransition = ({ playState, effect }: Animation) =>
+      playState === "running" && effect?.getTiming().iterations !== Infinity;
+    while (frameCount++ < idleFrameCount) {
+      await new Promise(requestAnimationFrame);
+      if (document.getAnimations().some(isTransition)) resetFrameCount();
+    }
 
     observer.disconnect();
     document.removeEventListener("scroll", resetFrameCount, { capture: true });

@@ -18,6 +18,8 @@ export class Phone {
 
   /** Starts or restarts the app. Only what it has stored survives. */
   async startApp(): Promise<void> {
+    // A pending history change of the router would abort the page load.
+    await waitForIdleScreen(this.page);
     await this.page.goto("/");
     await expect(this.page.getByRole("heading").first()).toBeVisible();
   }

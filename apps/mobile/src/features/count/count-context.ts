@@ -1,9 +1,9 @@
-import { createContext, use } from "react";
+import { createContext, use, useDeferredValue } from "react";
 import { useStore } from "zustand";
 
 import type { ClosetItem } from "@/api/generated/model";
 import { useSessionSelector } from "@/data/counts/hooks";
-import type { CountLine } from "@/domain/count-session";
+import { type CountLine, getCountedLineCount } from "@/domain/count-session";
 
 import type { CountViewState, CountViewStore } from "./count-view-store";
 
@@ -31,4 +31,9 @@ export function useCountView<Selection>(select: (state: CountViewState) => Selec
 export function useCountLines<Selection>(select: (lines: CountLine[]) => Selection): Selection {
   const { sessionId } = useCountContext();
   return useSessionSelector(sessionId, (session) => select(session?.lines ?? []));
+}
+
+/** Deferred, so that a typed digit paints before the totals that it changes. */
+export function useCountedLineCount(): number {
+  return useDeferredValue(useCountLines(getCountedLineCount));
 }

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
 import { useGetCountSession } from "@/data/counts/hooks";
-import { getCountedLineCount } from "@/domain/count-session";
 import { formatNumber } from "@/features/common/format-number";
 import { useColors } from "@/theme/colors";
 import { spacing } from "@/theme/tokens";
@@ -11,14 +10,14 @@ import { IconButton } from "@/ui/icon-button";
 import { SearchInput } from "@/ui/search-input";
 import { useIsLargeText } from "@/ui/text-scale";
 
-import { useCountContext, useCountLines, useCountView } from "./count-context";
+import { useCountContext, useCountedLineCount, useCountView } from "./count-context";
 import { getCountedItemIds } from "./next-row";
 
 function UncountedFilter({ rowCount }: { rowCount: number }) {
   const { sessionId, view } = useCountContext();
   const getSession = useGetCountSession();
   const isFiltered = useCountView((state) => state.hiddenItemIds !== null);
-  const uncountedCount = rowCount - useCountLines(getCountedLineCount);
+  const uncountedCount = rowCount - useCountedLineCount();
 
   function hideCountedItems() {
     view.setState({ hiddenItemIds: getCountedItemIds(getSession(sessionId).lines) });

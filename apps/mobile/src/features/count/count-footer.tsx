@@ -8,8 +8,10 @@ import { BottomBar } from "@/ui/bottom-bar";
 import { Button } from "@/ui/button";
 
 import { useCountContext, useCountView } from "./count-context";
+import type { CountViewState } from "./count-view-store";
 import { Keypad } from "./keypad";
 import { findNextUncountedItemId, getCountedItemIds } from "./next-row";
+import { useQuantityEditor } from "./use-quantity-editor";
 
 interface CountFooterProps {
   visibleRows: CountRow[];
@@ -21,8 +23,16 @@ export function CountFooter({ visibleRows, onReview }: CountFooterProps) {
   const { sessionId, view } = useCountContext();
   const { haptics } = useServices();
   const getSession = useGetCountSession();
-  const activeItemId = useCountView((state) => state.activeItemId);
-  const activeItem = visibleRows.find((row) => row.catalogItem.id === activeItemId)?.catalogItem;
+  const { typeDigit } = useQuantityEditor();
+  const findActiveItem = ({ activeItemId }: CountViewState) =>
+    visibleRows.find((row) => row.catalogItem.id === activeItemId)?.catalogItem;
+  const activeItem = useCountView(findActiveItem);
+
+  // Does not capture `activeItem`, so that Next does not render the digit keys.
+  function handleDigit(digit: number) {
+    const item = findActiveItem(view.getState());
+    if (item) typeDigit(item, digit);
+  }
 
   function handleNext(itemId: string) {
     haptics.play("key");
@@ -37,7 +47,11 @@ export function CountFooter({ visibleRows, onReview }: CountFooterProps) {
     }
   }
 
-  if (activeItem) return <Keypad item={activeItem} onNext={() => handleNext(activeItem.id)} />;
+  if (activeItem) {
+    return (
+      <Keypad item={activeItem} onDigit={handleDigit} onNext={() => handleNext(activeItem.id)} />
+    );
+  }
   return (
     <BottomBar>
       <View style={styles.actions}>

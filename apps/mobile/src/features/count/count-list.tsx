@@ -60,6 +60,8 @@ export function CountList({ visibleRows, totalRowCount }: CountListProps) {
     <DragList
       ref={listRef}
       data={visibleRows}
+      // These rows are never unmounted. The rest of the screen fills during the transition.
+      initialNumToRender={5}
       extraData={refusedMoveCount}
       keyExtractor={(row) => row.catalogItem.id}
       getItemLayout={(_, index) => getLayout(index)}

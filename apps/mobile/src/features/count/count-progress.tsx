@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
 import { useSaveStatus } from "@/data/counts/hooks";
-import { getCountedLineCount } from "@/domain/count-session";
 import { formatProgress } from "@/features/common/format-number";
 import { spacing } from "@/theme/tokens";
 import { Icon } from "@/ui/icon";
@@ -10,7 +9,7 @@ import { Text } from "@/ui/text";
 import { useIsLargeText } from "@/ui/text-scale";
 import { useAnnouncement } from "@/ui/use-announcement";
 
-import { useCountContext, useCountLines } from "./count-context";
+import { useCountContext, useCountedLineCount } from "./count-context";
 import { SaveFailureNotice } from "./save-failure-notice";
 
 const SAVE_INDICATORS = {
@@ -35,7 +34,7 @@ function SaveIndicator() {
 }
 
 export function CountProgress({ rowCount }: { rowCount: number }) {
-  const countedCount = useCountLines(getCountedLineCount);
+  const countedCount = useCountedLineCount();
   const progress = formatProgress(countedCount, rowCount);
   const isComplete = rowCount > 0 && countedCount === rowCount;
   useAnnouncement(progress);

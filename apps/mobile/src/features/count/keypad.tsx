@@ -15,13 +15,18 @@ const DIGIT_ROWS = [
   [7, 8, 9],
 ];
 
-export function Keypad({ item, onNext }: { item: CatalogItem; onNext: () => void }) {
+interface KeypadProps {
+  item: CatalogItem;
+  onDigit: (digit: number) => void;
+  onNext: () => void;
+}
+
+export function Keypad({ item, onDigit, onNext }: KeypadProps) {
   const colors = useColors();
   const bottomPadding = useBottomPadding();
   const { view } = useCountContext();
   const wasScanned = useCountView((state) => state.activeScanText !== null);
-  const { typeDigit, deleteLastDigit, addAmount } = useQuantityEditor();
-  const handleDigit = (digit: number) => typeDigit(item, digit);
+  const { deleteLastDigit, addAmount } = useQuantityEditor();
 
   return (
     <View style={[styles.keypad, bottomPadding, { backgroundColor: colors.surface }]}>
@@ -29,7 +34,7 @@ export function Keypad({ item, onNext }: { item: CatalogItem; onNext: () => void
         {DIGIT_ROWS.map((digits) => (
           <View key={digits[0]} style={styles.row}>
             {digits.map((digit) => (
-              <DigitKey key={digit} digit={digit} onPress={handleDigit} />
+              <DigitKey key={digit} digit={digit} onPress={onDigit} />
             ))}
           </View>
         ))}
@@ -40,7 +45,7 @@ export function Keypad({ item, onNext }: { item: CatalogItem; onNext: () => void
             caption="Scan"
             onPress={() => view.openOverlay("scanner")}
           />
-          <DigitKey digit={0} onPress={handleDigit} />
+          <DigitKey digit={0} onPress={onDigit} />
           <FunctionKey
             label="Hide keypad"
             icon="chevronDown"

@@ -23,7 +23,7 @@ export function useListScroll(rows: readonly CountRow[]) {
   const previousIndex = useRef(0);
 
   function scrollToActiveRow() {
-    const { activeItemId } = view.getState();
+    const { activeItemId, activeScanText } = view.getState();
     const index = rows.findIndex((row) => row.catalogItem.id === activeItemId);
     if (index === -1) return;
 
@@ -32,7 +32,7 @@ export function useListScroll(rows: readonly CountRow[]) {
     listRef.current?.scrollToIndex({
       index,
       viewPosition,
-      animated: isNearby && !isMotionReduced,
+      animated: isNearby && activeScanText === null && !isMotionReduced,
     });
   }
 
