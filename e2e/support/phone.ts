@@ -77,6 +77,6 @@ export class Phone {
 
   /** The other tabs and the screens lower in the stack stay mounted. */
   restrictToActiveScreen(locator: Locator): Locator {
-    return locator.locator(":scope:not([inert] *)").filter({ visible: true });
+    return locator.locator("xpath=self::*[not(ancestor::*[@inert])]").filter({ visible: true });
   }
 }
