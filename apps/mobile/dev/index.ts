@@ -20,9 +20,11 @@ async function loadServices(): Promise<Services> {
   if (Platform.OS === "web") {
     const { createBrowserServices } = await import("./browser/browser-services");
     return createBrowserServices(getApiUrl());
+  } else {
+    // The explicit `else` lets Metro drop this branch, and its modules, from the browser's bundle.
+    const { createDeviceServices } = await import("@/services/device/device-services");
+    return createDeviceServices(getApiUrl());
   }
-  const { createDeviceServices } = await import("@/services/device/device-services");
-  return createDeviceServices(getApiUrl());
 }
 
 // A phone requires the root component to be registered before this module returns.

@@ -28,7 +28,6 @@ export function OrderRow({ order, showsCloset, calendar }: OrderRowProps) {
   );
   return (
     <ListRow
-      accessibilityLabel={joinDetails(title, detail, label)}
       trailing={<Chip label={label} tone={tone} icon={icon} />}
       onPress={() => router.navigate(`/orders/${order.id}`)}
     >
