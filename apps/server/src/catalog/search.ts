@@ -11,9 +11,11 @@ const MAX_SCANNED_ROW_COUNT = 5_000;
 const MIN_INDEX_WORD_LENGTH = 3;
 const MAX_INDEX_WORD_COUNT = 3;
 
+const tsquery = sql.placeholder("tsquery");
+const indexTsquery = sql.placeholder("indexTsquery");
 const isAfterCursor = sql`id > ${sql.placeholder("cursor")}`;
-const isMatch = sql`search_vector @@ (select to_tsquery('simple', ${sql.placeholder("tsquery")}))
-  and id <> all(${sql.placeholder("excludedIds")})`;
+const isMatch = sql`search_vector @@ (select to_tsquery('simple', ${tsquery}))`;
+const isNotExcluded = sql`id <> all(${sql.placeholder("excludedIds")})`;
 const rowLimit = sql.raw(String(PAGE_SIZE + 1));
 
 function defineSearchQuery(name: string, idQuery: SQL) {
@@ -33,7 +35,7 @@ const searchByScan = defineSearchQuery(
       select id, search_vector from catalog_items where ${isAfterCursor}
       order by id limit ${sql.raw(String(MAX_SCANNED_ROW_COUNT))}
     ) as scanned
-    where ${isMatch} order by id limit ${rowLimit}`,
+    where ${isMatch} and ${isNotExcluded} order by id limit ${rowLimit}`,
 );
 
 const searchByIndex = defineSearchQuery(
@@ -41,10 +43,12 @@ const searchByIndex = defineSearchQuery(
   sql`
     select id from (
       select id, search_vector from catalog_items
-      where search_vector @@ (select to_tsquery('simple', ${sql.placeholder("indexTsquery")}))
+      where search_vector @@ (select to_tsquery('simple', ${indexTsquery}))
       offset 0 -- Keeps the planner from merging this subquery into an ordered scan.
     ) as candidates
-    where ${isMatch} and ${isAfterCursor} order by id limit ${rowLimit}`,
+    where (${tsquery}::text = ${indexTsquery}::text or ${isMatch})
+      and ${isNotExcluded} and ${isAfterCursor}
+    order by id limit ${rowLimit}`,
 );
 
 export async function searchCatalog(

@@ -41,7 +41,7 @@ export function CatalogPicker({
 }: CatalogPickerProps) {
   const [query, setQuery] = useState(initialQuery);
   const [mode, setMode] = useState<"searching" | "scanning" | "scanned">("searching");
-  const [debouncedQuery] = useDebounce(query.trim(), SEARCH_DELAY_MS);
+  const [debouncedQuery] = useDebounce(query.trim(), SEARCH_DELAY_MS, { leading: true });
   const searchQuery = useCatalogSearch(debouncedQuery);
 
   function handleRowSelect(item: CatalogItem) {
