@@ -43,10 +43,11 @@ export function DigitKey({ digit, onPress }: { digit: number; onPress: (digit: n
 }
 
 export function NextKey({ icon, onPress }: { icon: IconName; onPress: () => void }) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable background="accent" onPress={onPress} style={styles.key}>
       <Icon name={icon} color="onAccent" />
-      <Text font="medium" color="onAccent">
+      <Text size={isLargeText ? "label" : "body"} font="medium" color="onAccent">
         Next
       </Text>
     </Touchable>
