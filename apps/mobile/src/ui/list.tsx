@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { useState } from "react";
 
+import { ListCell } from "./list-cell";
 import { useBottomPadding } from "./use-bottom-padding";
 
 export interface ListProps<Item> extends Omit<FlashListProps<Item>, "onRefresh" | "refreshing"> {
@@ -25,6 +26,7 @@ export function List<Item>({ onRefresh, ...props }: ListProps<Item>) {
       // Lets a hardware keyboard scroll a list that has no button.
       tabIndex={0}
       contentContainerStyle={bottomPadding}
+      CellRendererComponent={ListCell}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED}

@@ -270,7 +270,7 @@ test("keeps the torch on from one scan to the next", async () => {
 test("Android's back button closes the scanner and stays in the count", async () => {
   const phone = await openScanner();
 
-  await fireEvent(getHeading("Scan barcode"), "requestClose");
+  await fireEvent(screen.getByLabelText("Find an item"), "requestClose");
 
   expect(phone.scanner.isActive()).toBe(false);
   expect(getButton("Review")).toBeOnTheScreen();
