@@ -23,7 +23,6 @@ test("Item Settings", async ({ phone, captureState }) => {
 
   await phone.startApp();
   await scanCloset(phone, INFUSION_SUITE.qrCode);
-  await phone.tapButton("Edit par/max");
   await phone.getRow("· Par").tap();
   await captureState("item-settings-no-history", "After a few counts");
 
