@@ -24,7 +24,7 @@ export function ClosetListScreen() {
       <TabTitle title="Closets" detail={account.name} />
       {closets ? (
         <>
-          <ClosetList closets={closets} />
+          <ClosetList closets={closets} closetsQuery={closetsQuery} />
           <View style={styles.floatingRow}>
             <DownloadBanner />
             <Button

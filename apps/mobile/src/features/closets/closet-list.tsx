@@ -2,9 +2,10 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import type { Closet } from "@/api/generated/model";
-import { useClosets, useRefreshClosets } from "@/data/closets/hooks";
+import { useRefreshClosets } from "@/data/closets/hooks";
 import { getScheduleStatus } from "@/domain/closet-status";
 import { createTextMatcher } from "@/domain/text-search";
+import type { RetryableQuery } from "@/features/common/query-fallback";
 import { RefreshFailureNotice } from "@/features/common/refresh-failure-notice";
 import { useCalendar } from "@/features/common/use-calendar";
 import { SyncBanner } from "@/features/sync/sync-banner";
@@ -21,9 +22,13 @@ function compareByDueDate(first: Closet, second: Closet): number {
   return Date.parse(first.nextDueDate) - Date.parse(second.nextDueDate);
 }
 
-export function ClosetList({ closets }: { closets: Closet[] }) {
+interface ClosetListProps {
+  closets: Closet[];
+  closetsQuery: RetryableQuery;
+}
+
+export function ClosetList({ closets, closetsQuery }: ClosetListProps) {
   const calendar = useCalendar();
-  const closetsQuery = useClosets();
   const refreshClosets = useRefreshClosets();
   const [query, setQuery] = useState("");
 

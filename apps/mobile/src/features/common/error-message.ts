@@ -1,9 +1,9 @@
-import { ApiError, NetworkError } from "@/api/errors";
+import { ApiError, hasErrorStatus, NetworkError } from "@/api/errors";
 
 /** Returns what to tell the user about a failed request. Exception text is never shown. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) return "Connection required";
-  if (error instanceof ApiError && error.status === 403) return "Your role cannot do this";
+  if (hasErrorStatus(error, 403)) return "Your role cannot do this";
   // The server words these for users.
   if (
     error instanceof ApiError &&

@@ -38,15 +38,22 @@ export function OrderEditor({
   const { discardSheet, disableNavigationGuard } = useDiscardConfirmation(
     form.hasChanges && !unresolvedOrder,
   );
-  const { error, checkedOrder, repeatOrder, isSending, submitOrder, sendOrder, cancelRepeatOrder } =
-    useOrderSubmission(closet, (order) => {
-      disableNavigationGuard();
-      router.replace(`/orders/${order.id}`);
-    });
-  const lockedOrder = unresolvedOrder ?? checkedOrder;
+  const {
+    error,
+    orderAwaitingCheck,
+    repeatOrder,
+    isSending,
+    submitOrder,
+    sendOrder,
+    cancelRepeatOrder,
+  } = useOrderSubmission(closet, (order) => {
+    disableNavigationGuard();
+    router.replace(`/orders/${order.id}`);
+  });
+  const lockedOrder = unresolvedOrder ?? orderAwaitingCheck;
 
   function getLockPhase(): LockPhase {
-    if (checkedOrder) return "checking";
+    if (orderAwaitingCheck) return "checking";
     return isSending ? "sending" : "resultUnknown";
   }
 

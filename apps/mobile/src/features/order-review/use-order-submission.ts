@@ -29,7 +29,7 @@ export function useOrderSubmission(closet: Closet, onPlaced: (order: Order) => v
   const orderedItemsQuery = useOrderedItems(closet.id);
   const hasNetwork = useTransferBlocker() !== "offline";
   const isMounted = useIsMounted();
-  const [checkedOrder, setCheckedOrder] = useState<OrderInput | null>(null);
+  const [orderAwaitingCheck, setOrderAwaitingCheck] = useState<OrderInput | null>(null);
   const [repeatOrder, setRepeatOrder] = useState<RepeatOrder | null>(null);
   const [error, setError] = useState<Error | null>(null);
 
@@ -54,11 +54,11 @@ export function useOrderSubmission(closet: Closet, onPlaced: (order: Order) => v
   /** Checks the open orders again first: a colleague may have ordered since this screen opened. */
   async function submitOrder(input: OrderInput) {
     if (!hasNetwork) return sendOrder(input);
-    setCheckedOrder(input);
+    setOrderAwaitingCheck(input);
     const { data: orderedItems = [], error: checkError } = await orderedItemsQuery.refetch();
     // Leaving the screen during the check abandons the order.
     if (!isMounted()) return;
-    setCheckedOrder(null);
+    setOrderAwaitingCheck(null);
     if (checkError) return setError(checkError);
 
     const repeatedLines = input.lines.flatMap(({ catalogItem }) => {
@@ -82,8 +82,7 @@ export function useOrderSubmission(closet: Closet, onPlaced: (order: Order) => v
 
   return {
     error,
-    /** The order that waits for the check of open orders. */
-    checkedOrder,
+    orderAwaitingCheck,
     repeatOrder,
     // Stays true after a success, so that a tap while the screen closes sends nothing.
     isSending: placeOrder.isPending || placeOrder.isSuccess,
